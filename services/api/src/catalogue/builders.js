@@ -1,0 +1,110 @@
+// The small vocabulary that the category files are written in.
+// Every text is one string holding both languages: '도배 | Wallpapering'.
+
+function bilingual(text) {
+  const [ko, en] = text.split(' | ');
+  return { ko, en };
+}
+
+export const unsure = '잘 모르겠어요 | Not sure';
+export const other = '그 밖에 | Something else';
+export const none = '없어요 | None';
+
+/** In a multiple choice, picking one of these clears the other picks. */
+const EXCLUSIVE_VALUES = ['none', 'unsure'];
+
+/** A feed card shows an option without its question, so the catch-alls must name their subject. */
+function standingAlone(option, short) {
+  const label = {
+    [bilingual(unsure).ko]: { ko: `${short.ko} 잘 모름`, en: `${short.en} not known` },
+    [bilingual(other).ko]: { ko: `그 밖의 ${short.ko}`, en: `Other ${short.en.toLowerCase()}` },
+  }[option.label.ko];
+  return label ? { ...option, label } : option;
+}
+
+/** A required question. Each method returns a changed copy, so shared questions stay intact. */
+function question(field) {
+  const changed = (changes) => question({ ...field, ...changes });
+  const withOptions = (change) => field.options && { options: field.options.map(change) };
+  return {
+    field,
+    optional: () => changed({ required: false }),
+    card: () =>
+      changed({ onCard: true, ...withOptions((option) => standingAlone(option, field.short)) }),
+    when: (key, ...values) => changed({ showIf: { key, in: values } }),
+    help: (text) => changed({ help: bilingual(text) }),
+    decimal: () => changed({ decimal: true }),
+    retired: () => changed({ retired: true }),
+    retiredOptions: (...values) =>
+      changed(
+        withOptions((option) =>
+          values.includes(option.value) ? { ...option, retired: true } : option,
+        ),
+      ),
+  };
+}
+
+function ask(type, key, short, label, details) {
+  const names = { label: bilingual(label), short: bilingual(short) };
+  return question({ key, type, required: true, ...names, ...details });
+}
+
+const toOptions = (labels) =>
+  Object.entries(labels).map(([value, label]) => ({ value, label: bilingual(label) }));
+
+export const one = (key, short, label, labels) =>
+  ask('single', key, short, label, { options: toOptions(labels) });
+
+export const many = (key, short, label, labels) =>
+  ask('multi', key, short, label, {
+    options: toOptions(labels).map((option) =>
+      EXCLUSIVE_VALUES.includes(option.value) ? { ...option, exclusive: true } : option,
+    ),
+  });
+
+export const number = (key, short, label, unit, [min, max]) =>
+  ask('number', key, short, label, { unit: bilingual(unit), min, max });
+
+export const yesNo = (key, short, label) => ask('boolean', key, short, label);
+export const text = (key, short, label) => ask('text', key, short, label);
+export const region = (key, short, label) => ask('region', key, short, label);
+
+const toWords = (words) => words.split(',').map((word) => word.trim());
+
+/** A subcategory. `place` and `priceUnit` default to those of its category. */
+export const service = (slug, name, details) => ({ slug, name, ...details });
+
+/** A top category followed by its subcategories, in the shape that the API serves. */
+export function category(id, name, { icon, words, notice, ...defaults }, services) {
+  const entry = (entryName, details) => ({
+    nameKo: bilingual(entryName).ko,
+    nameEn: bilingual(entryName).en,
+    notice: notice ? bilingual(notice) : null,
+    ...details,
+  });
+  const top = entry(name, {
+    id,
+    parentId: null,
+    icon,
+    place: null,
+    priceUnit: null,
+    searchWords: toWords(words),
+    photoHint: null,
+    costItems: [],
+    conditionSchema: [],
+  });
+  const subcategories = services.map((sub) =>
+    entry(sub.name, {
+      id: `${id}.${sub.slug}`,
+      parentId: id,
+      icon: null,
+      place: sub.place ?? defaults.place,
+      priceUnit: sub.priceUnit ?? defaults.priceUnit,
+      searchWords: toWords(sub.words),
+      photoHint: bilingual(sub.photo),
+      costItems: toOptions(sub.costs).map(({ value, label }) => ({ key: value, label })),
+      conditionSchema: sub.questions.map(({ field }) => field),
+    }),
+  );
+  return [top, ...subcategories];
+}
