@@ -1,0 +1,15 @@
+export * from './calendar.js';
+export * from './conditions.js';
+export * from './inputs.js';
+export * from './lifecycle.js';
+export * from './limits.js';
+export * from './matching.js';
+export * from './notifications.js';
+export * from './quotes.js';
+export * from './refusals.js';
+export * from './regions.js';
+export * from './requestInput.js';
+export * from './reviews.js';
+export * from './text.js';
+export * from './typedInput.js';
+export { clientId, token, typed, validate } from './validation.js';

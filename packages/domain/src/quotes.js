@@ -1,0 +1,25 @@
+const byPrice = (a, b) => (a.priceKrw ?? Infinity) - (b.priceKrw ?? Infinity) || 0;
+const byRating = (a, b) =>
+  (b.pro.ratingAvg ?? 0) - (a.pro.ratingAvg ?? 0) || b.pro.reviewCount - a.pro.reviewCount;
+
+const ORDERS = {
+  price: (a, b) => byPrice(a, b) || byRating(a, b),
+  rating: (a, b) => byRating(a, b) || byPrice(a, b),
+};
+
+export const QUOTE_ORDERS = Object.keys(ORDERS);
+
+/** Quotes (each with its `pro`) in one of `QUOTE_ORDERS`. No price and no rating come last. */
+export const sortQuotes = (quotes, order) => [...quotes].sort(ORDERS[order]);
+
+/** The price to mark as lowest, or null unless some quote is dearer. */
+export function lowestPrice(quotes) {
+  const prices = new Set(quotes.map((quote) => quote.priceKrw).filter((price) => price !== null));
+  return prices.size > 1 ? Math.min(...prices) : null;
+}
+
+/** A quote may only tick the cost items of its request's subcategory. */
+export const includesProblems = (includes, { costItems }) =>
+  includes.every((key) => costItems.some((item) => item.key === key))
+    ? {}
+    : { includes: 'unknown_option' };

@@ -1,0 +1,19 @@
+// Control and direction marks ride along with pasted text. Joiners stay, since emoji need them.
+// eslint-disable-next-line no-control-regex
+const INVISIBLE = /[\0-\x08\x0b-\x1f\x7f\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+const LONE_SURROGATE = /[\ud800-\udfff]/gu;
+
+/** The form in which users' text is counted, stored and compared. */
+export function cleanText(text) {
+  return text
+    .replace(/\r\n?/g, '\n')
+    .replace(LONE_SURROGATE, '\ufffd')
+    .replace(INVISIBLE, '')
+    .normalize('NFC')
+    .trim();
+}
+
+export const countCodePoints = (text) => [...text].length;
+
+/** The length that limits apply to. */
+export const textLength = (text) => countCodePoints(cleanText(text));

@@ -1,0 +1,64 @@
+// The building blocks of input schemas. Every message is a refusal code.
+import * as z from 'zod';
+import { cleanText, countCodePoints } from './text.js';
+
+function codeOf(issue) {
+  if (issue.input == null || issue.input === '') return 'required';
+  const isList = issue.origin === 'array';
+  if (issue.code === 'too_small') return isList ? 'required' : 'too_small';
+  if (issue.code === 'too_big') {
+    return isList ? 'too_many' : issue.origin === 'string' ? 'too_long' : 'too_big';
+  }
+  if (issue.code === 'invalid_value') return 'unknown_option';
+  return issue.expected === 'int' ? 'not_whole_number' : 'invalid';
+}
+
+const AS_CODES = { error: codeOf };
+
+/**
+ * Checks `input` against a schema, for a form or a route.
+ * @returns `{data, problems}`: the clean values, or each bad field's refusal code.
+ */
+export function validate(schema, input) {
+  const { data, error } = schema.safeParse(input, AS_CODES);
+  const problems = {};
+  for (const { path, message } of error?.issues ?? []) {
+    problems[path.filter((part) => typeof part === 'string').join('.')] ??= message;
+  }
+  return { data, problems };
+}
+
+/** A transform that takes its result from a reader returning `{value}` or `{error}`. */
+export const readWith = (reader) => (input, context) => {
+  const { value, error } = reader(input);
+  if (!error) return value;
+  context.issues.push({ code: 'custom', message: error, input });
+  return z.NEVER;
+};
+
+/** A short value as people type it, such as a phone number. */
+export const typed = (reader) => z.string().max(64).transform(readWith(reader));
+
+/** Users' text: cleaned, then held to a `{min, max}` of `LIMITS`. */
+export const text = ({ min, max }) =>
+  z
+    .string()
+    .describe(`${min}–${max} characters`)
+    .transform(
+      readWith((input) => {
+        const value = cleanText(input);
+        const length = countCodePoints(value);
+        if (length < min) return { error: length === 0 ? 'required' : 'too_short' };
+        return length > max ? { error: 'too_long' } : { value };
+      }),
+    );
+
+/** An id, key or code. Nothing that a database could choke on passes. */
+export const token = z.string().regex(/^[\w.-]{1,64}$/);
+
+/** Made by the app once per action and repeated on retry. */
+export const clientId = z
+  .string()
+  .min(1)
+  .max(64)
+  .refine((value) => !/[\0\ud800-\udfff]/u.test(value));
