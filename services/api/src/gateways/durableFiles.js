@@ -1,0 +1,33 @@
+import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+/** Waits until a file's content, or a folder's list of names, is on the disk. */
+export async function syncToDisk(target) {
+  const handle = await open(target, 'r');
+  try {
+    await handle.sync();
+  } catch (error) {
+    // Windows cannot sync through a handle that only reads, and journals names by itself.
+    if (process.platform !== 'win32') throw error;
+  } finally {
+    await handle.close();
+  }
+}
+
+/** Writes `files` (name → bytes) so that after a power cut each is whole or absent. */
+export async function writeDurably(folder, files) {
+  const firstMade = await mkdir(folder, { recursive: true, mode: 0o700 });
+  for (const [name, bytes] of Object.entries(files)) {
+    const partial = path.join(folder, `${name}.partial`);
+    try {
+      await writeFile(partial, bytes, { flush: true, mode: 0o600 });
+      await rename(partial, path.join(folder, name));
+    } catch (error) {
+      await rm(partial, { force: true });
+      throw error;
+    }
+  }
+  await syncToDisk(folder);
+  await syncToDisk(path.dirname(folder));
+  if (firstMade && firstMade !== folder) await syncToDisk(path.dirname(firstMade));
+}

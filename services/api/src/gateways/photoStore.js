@@ -1,0 +1,53 @@
+import { readFile, rm } from 'node:fs/promises';
+import path from 'node:path';
+import { Refusal } from '@ilson/domain';
+import pLimit from 'p-limit';
+import { writeDurably } from './durableFiles.js';
+import { normalisePhoto } from './photoCodec.js';
+
+// Node has four worker threads. Uploads get two, so that reading photos never waits behind them.
+const oneOfTwoWorkers = pLimit(2);
+
+const storageFailure = (cause) => Object.assign(new Refusal('storage_unavailable'), { cause });
+
+export const photoFolder = (dataDir) => path.join(dataDir, 'photos');
+
+/** Keeps each photo and its thumbnail under DATA_DIR/photos. A stored photo never changes. */
+export function createPhotoStore(dataDir) {
+  function locate(key) {
+    if (!/^[\w-]{2,}$/.test(key)) throw new Refusal('not_found');
+    // A key's end is random, so it spreads the files evenly over folders of a workable size.
+    const folder = path.join(photoFolder(dataDir), key.slice(-2).toLowerCase());
+    return { folder, names: { full: `${key}.jpg`, thumb: `${key}.thumb.jpg` } };
+  }
+
+  return {
+    /** Resolves to `{width, height}` once both sizes are on the disk. */
+    save: (key, upload) =>
+      oneOfTwoWorkers(async () => {
+        const { folder, names } = locate(key);
+        const { full, thumb, width, height } = await normalisePhoto(upload);
+        try {
+          await writeDurably(folder, { [names.full]: full, [names.thumb]: thumb });
+        } catch (error) {
+          throw storageFailure(error);
+        }
+        return { width, height };
+      }),
+
+    /** A JPEG in a Buffer. `size` is `full` or `thumb`. */
+    async read(key, size = 'full') {
+      const { folder, names } = locate(key);
+      try {
+        return await readFile(path.join(folder, names[size]));
+      } catch (error) {
+        throw error.code === 'ENOENT' ? new Refusal('not_found') : storageFailure(error);
+      }
+    },
+
+    async remove(key) {
+      const { folder, names } = locate(key);
+      for (const name of Object.values(names)) await rm(path.join(folder, name), { force: true });
+    },
+  };
+}
