@@ -1,0 +1,459 @@
+import {
+  category,
+  many,
+  number,
+  one,
+  other,
+  region,
+  service,
+  text,
+  unsure,
+  yesNo,
+} from './builders.js';
+import { drilling, height, helper, parts, product, removal, travel, vat, wiring } from './costs.js';
+import { airconType, buildingType, homeArea, indoorUnits, model, supply } from './questions.js';
+
+const FITTING_JOBS = ['fit', 'bring', 'move', 'supply'];
+
+const count = (label) => number('count', '개수 | Count', label, '개 | pcs', [1, 100]);
+
+const surface = (label) =>
+  one('surface', '재질 | Surface', label, {
+    concrete: '콘크리트 | Concrete',
+    plasterboard: '석고보드·합판 | Plasterboard or plywood',
+    tile: '타일·대리석 | Tile or marble',
+    unsure,
+  }).help(
+    '두드렸을 때 통통 울리면 석고보드예요. | If it sounds hollow when tapped, it is plasterboard.',
+  );
+
+const highCeiling = yesNo(
+  'highCeiling',
+  '높은 천장 | High ceiling',
+  '천장이 3m보다 높은가요? | Is the ceiling higher than 3 m?',
+);
+
+export default category(
+  'installation',
+  '설치 | Installation',
+  {
+    icon: 'hardware-chip-outline',
+    place: 'site',
+    priceUnit: 'total',
+    words: '교체, 달기, install, fitting',
+  },
+  [
+    service('aircon', '에어컨 설치·이전 | Air-conditioner installation', {
+      words: `에어콘, 이전설치, 실외기, 투인원, 에어컨 철거, 에어컨 옮기기, 시스템 에어컨,
+        벽걸이 에어컨, 냉난방기, 앵글, aircon, AC installation`,
+      photo:
+        '모델명 스티커, 실내기 달 벽, 실외기 자리를 찍어 주세요. | The model label, the indoor wall and the outdoor position.',
+      costs: {
+        pipe: '추가 배관·배관 세척 | Extra pipe and flushing',
+        drilling,
+        bracket: '실외기 앵글 | Bracket',
+        refrigerant: '냉매·진공 작업 | Refrigerant and vacuum',
+        height,
+        transport: '운반비 | Transport',
+        vat,
+      },
+      questions: [
+        one('job', '작업 | Job', '어떤 작업인가요? | What is the job?', {
+          fit: '가진 제품 설치 | Fit a unit I have',
+          bring: '다른 집에서 이전 | Bring from another address',
+          move: '집 안에서 이동 | Move within the home',
+          remove: '철거만 | Remove only',
+          supply: '구매와 설치 | Supply and fit',
+        }).card(),
+        region(
+          'origin',
+          '지금 있는 곳 | Where it is now',
+          '에어컨이 지금 어느 지역에 있나요? | Where is it now?',
+        )
+          .help('설치할 지역은 따로 여쭤볼게요. | Where it will be fitted is asked separately.')
+          .when('job', 'bring'),
+        airconType.card(),
+        indoorUnits.card(),
+        text(
+          'model',
+          '모델 | Model',
+          '모델명이나 냉방 평수를 아세요? | Do you know the model or capacity?',
+        ).optional(),
+        one(
+          'buriedPipes',
+          '매립 배관 | Built-in pipes',
+          '배관이 벽 속에 묻혀 있나요? | Are the pipes built into the wall?',
+          { yes: '묻혀 있어요 | Yes', no: '아니요 | No', unsure },
+        )
+          .help(
+            '벽 아래쪽에 네모난 덮개가 있으면 매립 배관이에요. | A square cover on the wall usually means that they are.',
+          )
+          .when('job', ...FITTING_JOBS),
+        number(
+          'pipeRun',
+          '배관 길이 | Pipe run',
+          '실내기에서 실외기까지 얼마나 되나요? | How far is it to the outdoor unit?',
+          'm | m',
+          [1, 50],
+        )
+          .decimal()
+          .optional()
+          .when('buriedPipes', 'no'),
+        one(
+          'hole',
+          '배관 구멍 | Pipe hole',
+          '배관이 지날 구멍이 있나요? | Is there a hole for the pipes?',
+          {
+            yes: '있어요 | Yes',
+            drill: '뚫어야 해요 | Must be drilled',
+            forbidden: '뚫으면 안 돼요 | Drilling not allowed',
+            unsure,
+          },
+        )
+          .optional()
+          .when('buriedPipes', 'no'),
+        one(
+          'outdoorSpot',
+          '실외기 자리 | Outdoor unit',
+          '실외기 자리는 어디인가요? | Where does the outdoor unit sit?',
+          {
+            room: '실외기실·베란다 | Plant room or balcony',
+            wall: '외벽·난간 | Outside wall or railing',
+            roof: '옥상 | Roof',
+            ground: '건물 밖 바닥 | On the ground',
+            unsure,
+          },
+        ),
+        yesNo(
+          'bracket',
+          '앵글 | Bracket',
+          '받침대(앵글)가 달려 있나요? | Is a bracket in place?',
+        ).when('outdoorSpot', 'wall'),
+        number(
+          'floorNumber',
+          '층수 | Floor',
+          '몇 층인가요? | Which floor?',
+          '층 | F',
+          [0, 100],
+        ).help('지하는 0으로 적어 주세요. | Enter 0 for a basement.'),
+        yesNo(
+          'oldUnit',
+          '헌 에어컨 철거 | Old unit',
+          '떼어 낼 헌 에어컨이 있나요? | Is there an old unit to take away?',
+        )
+          .optional()
+          .when('job', ...FITTING_JOBS),
+      ],
+    }),
+    service('boiler', '보일러·온수기 설치 | Boiler and water-heater installation', {
+      words: `보일러 교체, 콘덴싱, 가스보일러, 기름보일러, 전기온수기, 순간온수기, 새 보일러,
+        각방 조절기, boiler replacement`,
+      photo:
+        '지금 보일러와 아래 배관, 연통을 찍어 주세요. | The present boiler, the pipes below it and the flue.',
+      costs: {
+        product,
+        flue: '연통 교체 | New flue',
+        valves: '배관·밸브 | Pipes and valves',
+        controller: '온도 조절기 | Thermostat',
+        removal,
+        vat,
+      },
+      questions: [
+        one('kind', '기기 | Appliance', '무엇을 설치할까요? | What is being fitted?', {
+          gas: '가스보일러 | Gas boiler',
+          oil: '기름보일러 | Oil boiler',
+          electric: '전기보일러 | Electric boiler',
+          waterHeater: '온수기 | Water heater',
+        }).card(),
+        one('job', '작업 | Job', '교체인가요, 첫 설치인가요? | A replacement or a first fitting?', {
+          replace: '교체 | Replacement',
+          new: '첫 설치 | First fitting',
+        }).card(),
+        homeArea.card().when('kind', 'gas', 'oil', 'electric'),
+        buildingType,
+        supply,
+        one(
+          'drain',
+          '배수구 | Drain',
+          '보일러 3m 안에 배수구가 있나요? | Is there a drain within 3 m?',
+          { yes: '있어요 | Yes', no: '없어요 | No', unsure },
+        )
+          .help('콘덴싱 보일러는 물 빠질 곳이 필요해요. | A condensing boiler needs one.')
+          .when('kind', 'gas'),
+      ],
+    }),
+    service('tv', '벽걸이 TV 설치 | TV wall mounting', {
+      words: `티비, 브라켓, 무타공, 텔레비전, 티브이, 사운드바, 빔프로젝터, 선 정리, 셋톱박스,
+        television, mount`,
+      photo:
+        'TV를 걸 벽과 콘센트, TV 뒷면을 찍어 주세요. | The wall, its sockets and the back of the TV.',
+      costs: {
+        bracket: '브라켓 | Bracket',
+        cables: '선 숨기기 | Hiding cables',
+        soundbar: '사운드바 설치 | Soundbar',
+        removal,
+        vat,
+      },
+      questions: [
+        number(
+          'inches',
+          'TV 크기 | TV size',
+          'TV는 몇 인치인가요? | How big is the TV?',
+          '인치 | inches',
+          [19, 120],
+        ).card(),
+        one('method', '설치 방식 | Method', '벽에 구멍을 내도 되나요? | May the wall be drilled?', {
+          drill: '타공 설치 | Drilled mount',
+          noDrill: '무타공 설치 | No-drill mount',
+        }).card(),
+        surface('벽은 어떤 재질인가요? | What is the wall made of?'),
+        yesNo(
+          'hasBracket',
+          '브라켓 보유 | Has bracket',
+          '브라켓(거치대)이 있나요? | Do you have the bracket?',
+        ).card(),
+        many('extras', '추가 작업 | Extras', '함께 맡길 일이 있나요? | Anything else?', {
+          cables: '선·셋톱박스 숨기기 | Hide cables and box',
+          soundbar: '사운드바 | Soundbar',
+          takeDown: '기존 TV 떼기 | Take down the old TV',
+        }).optional(),
+      ],
+    }),
+    service('lighting', '조명·실링팬 설치 | Lights and ceiling fans', {
+      words: `전등, LED, 형광등, 엘이디, 등 교체, 거실등, 센서등, 다운라이트, 간접조명, 전구,
+        씰링팬, lamp, lighting`,
+      photo: '지금 달린 조명과 천장을 찍어 주세요. | The present lights and the ceiling.',
+      costs: { product, wiring, reinforcing: '천장 보강 | Ceiling reinforcement', removal, travel },
+      questions: [
+        many('fixtures', '조명 | Fixture', '무엇을 달까요? | What is going up?', {
+          ceiling: '방등·거실등 | Ceiling light',
+          pendant: '식탁등·레일 | Pendant or track',
+          downlight: '매입등 | Downlights',
+          indirect: '간접 조명 | Cove lighting',
+          fan: '실링팬 | Ceiling fan',
+        }).card(),
+        count('모두 몇 개인가요? | How many in all?').card(),
+        supply.card(),
+        yesNo(
+          'sameSpot',
+          '기존 자리 | Same spot',
+          '원래 조명이 있던 자리에 다나요? | Do they go where lights are now?',
+        ),
+        highCeiling,
+      ],
+    }),
+    service('lock', '도어락 설치 | Door-lock installation', {
+      words: `도어록, 번호키, 디지털 도어락, 도어락 교체, 지문 인식, 현관 잠금장치, 보조키,
+        전자키, smart lock, keypad`,
+      photo:
+        '문 안팎의 손잡이와 문 옆면을 찍어 주세요. 호수는 가려 주세요. | Both handles and the door’s edge, without the unit number.',
+      costs: {
+        product,
+        cutting: '문 타공 | Cutting the door',
+        plate: '보강판 | Cover plate',
+        travel,
+      },
+      questions: [
+        one('door', '문 | Door', '어떤 문인가요? | What kind of door?', {
+          steel: '철제 현관문 | Steel door',
+          glass: '유리문 | Glass door',
+          wood: '나무문 | Wooden door',
+          sash: '새시문 | Aluminium door',
+        }).card(),
+        one('style', '도어락 | Lock', '어떤 도어락을 원하세요? | Which kind of lock?', {
+          rim: '보조키형 | Rim lock',
+          handle: '손잡이 일체형 | Handle lock',
+          pushPull: '푸시풀 | Push-pull',
+          advise: '추천 필요 | Advise me',
+        }).card(),
+        supply.card(),
+        yesNo(
+          'replacing',
+          '교체 | Replacing',
+          '지금 달린 도어락을 바꾸는 건가요? | Does it replace a digital lock?',
+        ),
+        count('문은 몇 개인가요? | How many doors?'),
+      ],
+    }),
+    service('curtain', '커튼·블라인드 설치 | Curtains and blinds', {
+      words: `커텐, 롤스크린, 암막, 커튼봉, 커튼 레일, 전동 커튼, 버티컬, 콤비, 브라인드,
+        shades`,
+      photo: '창문 전체와 위쪽 천장을 찍어 주세요. | Each whole window and the ceiling above it.',
+      costs: {
+        product,
+        rails: '레일·봉 | Rails and rods',
+        measuring: '방문 실측 | Measuring visit',
+        removal,
+        height,
+      },
+      questions: [
+        many('kinds', '종류 | Kind', '무엇을 달까요? | What is going up?', {
+          curtain: '커튼 | Curtains',
+          blind: '블라인드 | Blinds',
+          roller: '롤스크린 | Roller blinds',
+          motorised: '전동 커튼 | Motorised',
+        }).card(),
+        number(
+          'windows',
+          '창문 수 | Windows',
+          '창문은 몇 곳인가요? | How many windows?',
+          '곳 | windows',
+          [1, 50],
+        ).card(),
+        supply.card(),
+        number(
+          'width',
+          '창 너비 | Width',
+          '가장 넓은 창은 가로가 얼마인가요? | How wide is the widest?',
+          'cm | cm',
+          [30, 1500],
+        ).optional(),
+        surface('달 자리는 어떤 재질인가요? | What will they be fixed to?').optional(),
+        highCeiling,
+      ],
+    }),
+    service('furniture', '가구 조립 | Furniture assembly', {
+      words: `침대 조립, 선반, 이케아, 책상 조립, 옷장 조립, 행거, 가구 분해, 운동기구 조립,
+        IKEA, flat pack, assemble`,
+      photo:
+        '상자나 제품 페이지, 놓을 자리를 찍어 주세요. | The boxes or product page, and where it will stand.',
+      costs: {
+        anchoring: '벽 고정 | Wall anchoring',
+        helper,
+        packaging: '포장재 수거 | Taking the packaging',
+        travel,
+      },
+      questions: [
+        many('items', '가구 | Furniture', '어떤 가구인가요? | What furniture?', {
+          bed: '침대 | Bed',
+          wardrobe: '옷장 | Wardrobe',
+          drawers: '서랍장 | Drawers',
+          desk: '책상·식탁 | Desk or table',
+          shelves: '선반·책장 | Shelves',
+          gym: '운동기구 | Gym equipment',
+          other,
+        }).card(),
+        count('모두 몇 개인가요? | How many pieces?').card(),
+        one('job', '작업 | Job', '어떤 작업인가요? | What is the job?', {
+          assemble: '새로 조립 | Assemble',
+          dismantle: '분해만 | Dismantle',
+          both: '분해 후 재조립 | Dismantle and rebuild',
+        }).card(),
+        yesNo(
+          'anchoring',
+          '벽 고정 | Wall anchoring',
+          '벽에 고정해야 하나요? | Must it be fixed to the wall?',
+        ),
+        model,
+      ],
+    }),
+    service('cctv', 'CCTV·인터폰 설치 | CCTV and intercom', {
+      words: `씨씨티비, 비디오폰, 시시티비, 보안 카메라, 방범 카메라, 홈캠, 초인종, 월패드,
+        출입 통제, security camera, doorbell`,
+      photo:
+        '달 자리와 지금 쓰는 기기를 찍어 주세요. | Where they will go, and any present equipment.',
+      costs: {
+        product,
+        recorder: '녹화기·저장 장치 | Recorder and storage',
+        wiring,
+        height,
+        subscription: '월 이용료 | Monthly fee',
+        vat,
+      },
+      questions: [
+        many('devices', '기기 | Device', '무엇을 설치할까요? | What is being fitted?', {
+          indoor: '실내 CCTV | Indoor CCTV',
+          outdoor: '실외 CCTV | Outdoor CCTV',
+          intercom: '인터폰·비디오폰 | Intercom',
+          entry: '출입 통제기 | Access control',
+        }).card(),
+        number(
+          'units',
+          '대수 | Units',
+          '모두 몇 대인가요? | How many in all?',
+          '대 | units',
+          [1, 100],
+        ).card(),
+        buildingType.card(),
+        supply,
+        one('cabling', '배선 | Cabling', '쓰던 배선이 있나요? | Is there cabling already?', {
+          yes: '있어요 | Yes',
+          no: '새로 깔아야 해요 | No',
+          unsure,
+        }),
+        yesNo(
+          'remoteView',
+          '휴대폰 보기 | Phone viewing',
+          '휴대폰으로도 보고 싶으세요? | Do you want to watch on your phone?',
+        )
+          .optional()
+          .when('devices', 'indoor', 'outdoor'),
+      ],
+    }),
+    service('kitchen', '주방 가전 설치 | Kitchen appliance installation', {
+      words: `식세기, 인덕션, 후드, 식기세척기, 가스레인지, 가스렌지, 전기레인지,
+        음식물 처리기, 오븐, 정수기, dishwasher, hob`,
+      photo:
+        '놓을 자리와 싱크대 아래, 모델명을 찍어 주세요. | The spot, under the sink, and the model label.',
+      costs: {
+        cabinet: '싱크대장 개조 | Altering the cabinet',
+        worktop: '상판 타공 | Cutting the worktop',
+        wiring,
+        gasCap: '가스관 마감 | Capping the gas',
+        removal,
+      },
+      questions: [
+        many('appliances', '가전 | Appliance', '무엇을 설치할까요? | What is being fitted?', {
+          dishwasher: '식기세척기 | Dishwasher',
+          induction: '인덕션 | Induction hob',
+          gas: '가스레인지 | Gas hob',
+          hood: '후드 | Hood',
+          oven: '오븐 | Oven',
+          disposer: '음식물 처리기 | Food-waste unit',
+          other,
+        }).card(),
+        one('fit', '설치 형태 | Fit', '어떻게 설치하나요? | How will it sit?', {
+          builtIn: '빌트인 | Built in',
+          free: '올려놓기 | Free-standing',
+        }).card(),
+        supply.card(),
+        one('space', '자리 | Space', '들어갈 자리가 있나요? | Is there a space for it?', {
+          swap: '쓰던 제품 자리 | Where the old one is',
+          ready: '빈자리가 있어요 | An empty space',
+          cut: '장이나 상판을 잘라야 해요 | It must be cut',
+          unsure,
+        }),
+        model,
+      ],
+    }),
+    service('bathroom', '수전·변기·비데 설치 | Taps, toilets and bidets', {
+      words: `수도꼭지, 세면대, 변기 교체, 양변기, 샤워기, 수전 교체, 세면기, 욕실장,
+        욕실 환풍기, faucet, basin, shower`,
+      photo: '바꿀 제품과 배관이 이어진 곳을 찍어 주세요. | The fixture and where its pipes join.',
+      costs: { product, parts, removal, sealing: '실리콘 마감 | Sealing', travel },
+      questions: [
+        many('fixtures', '설비 | Fixture', '무엇을 설치할까요? | What is being fitted?', {
+          tap: '수전 | Tap',
+          shower: '샤워기 | Shower',
+          toilet: '변기 | Toilet',
+          bidet: '비데 | Bidet',
+          basin: '세면대 | Basin',
+          cabinet: '욕실장 | Cabinet',
+          fan: '환풍기 | Extractor fan',
+        }).card(),
+        count('모두 몇 개인가요? | How many in all?').card(),
+        supply.card(),
+        yesNo(
+          'replacing',
+          '교체 | Replacing',
+          '쓰던 것을 떼어 내야 하나요? | Must an old one come out?',
+        ),
+        yesNo(
+          'socket',
+          '콘센트 | Socket',
+          '변기 가까이에 콘센트가 있나요? | Is there a socket near the toilet?',
+        ).when('fixtures', 'bidet'),
+      ],
+    }),
+  ],
+);
