@@ -94,7 +94,8 @@ export function readSettings(env, { demo = false } = {}) {
     sms,
     trustProxy: readVariable(env, 'TRUST_PROXY', false),
     rateLimitScale: readVariable(env, 'RATE_LIMIT_SCALE', 1),
-    logLevel: readVariable(env, 'LOG_LEVEL', 'info'),
+    // A line per request would scroll the demo's instructions away.
+    logLevel: readVariable(env, 'LOG_LEVEL', demo ? 'warn' : 'info'),
     demo,
     localOnly: !sms && isLoopback(host),
     webDir: WEB_DIR,

@@ -1,0 +1,92 @@
+import assert from 'node:assert/strict';
+import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { after, test } from 'node:test';
+import sharp from 'sharp';
+import { createPhotoStore } from './photoStore.js';
+
+const dataDir = mkdtempSync(path.join(tmpdir(), 'ilson-photos-'));
+const store = createPhotoStore(dataDir);
+after(() => rmSync(dataDir, { recursive: true }));
+
+const plain = (width, height, background = 'white') =>
+  sharp({ create: { width, height, channels: 4, background } });
+
+const noise = { type: 'gaussian', mean: 128, sigma: 40 };
+const grainy = () => sharp({ create: { width: 400, height: 300, channels: 3, noise } });
+
+async function colourAt(jpeg, left, top) {
+  const pixel = await sharp(jpeg).extract({ left, top, width: 1, height: 1 }).raw().toBuffer();
+  return [...pixel].map((channel) => Math.round(channel / 255));
+}
+
+test('a sideways 4000×3000 photo is stored upright at 1536×2048, with no metadata', async () => {
+  const redCorner = await plain(500, 500, 'red').png().toBuffer();
+  const upload = await plain(4000, 3000)
+    .composite([{ input: redCorner, gravity: 'northwest' }])
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '37/1 33/1 0/1' } })
+    .jpeg()
+    .toBuffer();
+  const original = await sharp(upload).metadata();
+  assert.ok(original.exif && original.orientation === 6);
+
+  assert.deepEqual(await store.save('sideways', upload), { width: 1536, height: 2048 });
+  // Orientation 6 means a quarter turn clockwise, which takes top left to top right.
+  assert.deepEqual(await colourAt(await store.read('sideways', 'full'), 1500, 30), [1, 0, 0]);
+  for (const [size, height] of Object.entries({ full: 2048, thumb: 480 })) {
+    const stored = await sharp(await store.read('sideways', size)).metadata();
+    assert.deepEqual([stored.format, stored.height], ['jpeg', height]);
+    assert.equal(stored.exif ?? stored.xmp ?? stored.icc ?? stored.orientation, undefined);
+  }
+});
+
+for (const format of ['jpeg', 'png', 'webp']) {
+  test(`a small ${format} is not enlarged, and half of one is refused`, async () => {
+    const upload = await grainy().toFormat(format).toBuffer();
+    assert.deepEqual(await store.save(format, upload), { width: 400, height: 300 });
+    const half = upload.subarray(0, upload.length / 2);
+    await assert.rejects(store.save('half', half), { code: 'not_an_image' });
+    await assert.rejects(store.read('half', 'full'), { code: 'not_found' });
+  });
+}
+
+test('what is transparent turns white, not black', async () => {
+  await store.save('clear', await plain(20, 20, '#00000000').png().toBuffer());
+  assert.deepEqual(await colourAt(await store.read('clear', 'full'), 5, 5), [1, 1, 1]);
+});
+
+test('other formats are refused, also those that the decoder knows', async () => {
+  const uploads = [
+    Buffer.alloc(0),
+    Buffer.from('견적서'),
+    Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'),
+    ...(await Promise.all(
+      ['gif', 'tiff', 'avif'].map((to) => plain(9, 9).toFormat(to).toBuffer()),
+    )),
+  ];
+  for (const upload of uploads) {
+    await assert.rejects(store.save('other', upload), { code: 'not_an_image' });
+  }
+});
+
+test('a small file with too many pixels is refused', async () => {
+  const upload = await plain(8200, 6200).png({ compressionLevel: 1 }).toBuffer();
+  await assert.rejects(store.save('vast', upload), { code: 'too_many_pixels' });
+});
+
+test('removing a photo leaves no file of it, and can be repeated', async () => {
+  const filesOfIt = () =>
+    readdirSync(dataDir, { recursive: true }).filter((name) => name.includes('unwanted'));
+  await store.save('unwanted', await grainy().jpeg().toBuffer());
+  assert.equal(filesOfIt().length, 2);
+  await store.remove('unwanted');
+  await store.remove('unwanted');
+  assert.deepEqual(filesOfIt(), []);
+});
+
+test('a key is never a path', async () => {
+  await store.save('kept', await grainy().jpeg().toBuffer());
+  await assert.rejects(store.read('../pt/kept', 'full'), { code: 'not_found' });
+});
