@@ -89,3 +89,6 @@ export class Refusal extends Error {
     this.details = details;
   }
 }
+
+/** Whether asking again would get the same answer. */
+export const isFinalRefusal = (code) => [400, 403, 404, 409, 413, 415].includes(REFUSALS[code]);

@@ -1,0 +1,18 @@
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStartup } from './src/hooks/useStartup';
+import Root from './src/navigation/Root';
+import { layout } from './src/theme';
+
+export default function App() {
+  const isReady = useStartup();
+  return (
+    <GestureHandlerRootView style={layout.backdrop}>
+      <SafeAreaProvider style={layout.column}>
+        <StatusBar style="dark" />
+        {isReady && <Root />}
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,12 @@
+const project = (platform) => {
+  const { transformIgnorePatterns, setupFiles } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    setupFiles: [...setupFiles, 'react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+    transformIgnorePatterns,
+  };
+};
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };

@@ -1,0 +1,14 @@
+import { View } from 'react-native';
+import Text from '../Text/Text';
+import styles from './CountBadge.styles';
+
+export default function CountBadge({ count, style }) {
+  if (!count) return null;
+  return (
+    <View style={[styles.badge, style]}>
+      <Text variant="tag" color="onPrimary" maxFontSizeMultiplier={1.3}>
+        {count > 99 ? '99+' : count}
+      </Text>
+    </View>
+  );
+}

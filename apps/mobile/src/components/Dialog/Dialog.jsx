@@ -1,0 +1,62 @@
+import { isFinalRefusal } from '@ilson/domain';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useFormat } from '../../hooks/useFormat';
+import Button from '../Button/Button';
+import Notice from '../Notice/Notice';
+import Overlay from '../Overlay/Overlay';
+import { Stack } from '../Stack/Stack';
+import Text from '../Text/Text';
+import styles from './Dialog.styles';
+
+/** Opened through `useConfirm`. It stands in for `Alert.alert`, which browsers lack. */
+export default function Dialog({
+  title,
+  message,
+  details,
+  confirmLabel,
+  cancelLabel,
+  destructive,
+  action,
+  onAnswer,
+}) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: async () => action?.(),
+    onSuccess: () => onAnswer(true),
+  });
+  const dismiss = () => !isPending && onAnswer(false);
+  const isRefused = isFinalRefusal(error?.code);
+
+  return (
+    <Overlay label={title} onDismiss={dismiss} style={styles.centre}>
+      <View style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <Text role="heading" variant="section">
+            {title}
+          </Text>
+          {details}
+          {message && <Text color="soft">{message}</Text>}
+          {error && <Notice tone="danger" message={format.refusal(error.code)} />}
+          <Stack gap="xs" style={styles.actions}>
+            {!isRefused && (
+              <Button
+                label={confirmLabel}
+                variant={destructive ? 'danger' : 'primary'}
+                busy={isPending}
+                onPress={() => mutate()}
+              />
+            )}
+            <Button
+              label={isRefused ? t('common.close') : (cancelLabel ?? t('common.goBack'))}
+              variant={isRefused ? 'outline' : 'quiet'}
+              onPress={dismiss}
+            />
+          </Stack>
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}

@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+import { colors, radius, space } from '../../theme';
+
+export default StyleSheet.create({
+  centre: { justifyContent: 'center' },
+  dialog: {
+    width: '88%',
+    maxWidth: 380,
+    maxHeight: '86%',
+    borderRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  content: { gap: space.md, padding: space.xl, paddingBottom: space.lg },
+  actions: { marginTop: space.sm },
+});

@@ -1,0 +1,13 @@
+import { StyleSheet } from 'react-native';
+import { radius, TOUCH_TARGET } from '../../theme';
+
+export default StyleSheet.create({
+  button: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
+  badge: { position: 'absolute', top: 3, right: 1 },
+});

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { FlatList } from 'react-native';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { Loaded } from '../Loaded/Loaded';
+import Skeleton from '../Skeleton/Skeleton';
+import styles from './PagedList.styles';
+
+const idOf = (item) => item.id;
+
+/** A virtualised list over a `usePagedQuery`, with every state it can be in. Takes FlatList's props. */
+export default function PagedList({ query, empty, header, contentStyle, onRefresh, ...props }) {
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const isOnline = useIsOnline();
+
+  async function refresh() {
+    if (!isOnline) return;
+    setIsRefreshing(true);
+    await (onRefresh ?? query.refetch)();
+    setIsRefreshing(false);
+  }
+
+  async function loadMore() {
+    if (!query.hasNextPage) return;
+    // The first call may only join a refetch under way; the end is reached just once.
+    const wasRefetching = query.isRefetching;
+    await query.fetchNextPage({ cancelRefetch: false });
+    if (wasRefetching) await query.fetchNextPage({ cancelRefetch: false });
+  }
+
+  return (
+    <Loaded query={query}>
+      {({ items }) => (
+        <FlatList
+          tabIndex={0}
+          data={items}
+          keyExtractor={idOf}
+          ListHeaderComponent={header}
+          ListEmptyComponent={empty}
+          ListFooterComponent={
+            query.isFetchingNextPage ? <Skeleton cards={1} style={null} /> : null
+          }
+          onEndReached={loadMore}
+          onEndReachedThreshold={1}
+          refreshing={isRefreshing && isOnline}
+          onRefresh={refresh}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, contentStyle]}
+          {...props}
+        />
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,14 @@
+import { StyleSheet } from 'react-native';
+import { radius, space } from '../../theme';
+
+export default StyleSheet.create({
+  pill: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 10,
+    paddingVertical: space.xs,
+    borderRadius: radius.round,
+  },
+});

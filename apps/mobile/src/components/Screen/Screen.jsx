@@ -1,0 +1,57 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsSuspended } from '../../hooks/useAccount';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { layout } from '../../theme';
+import Notice from '../Notice/Notice';
+import styles from './Screen.styles';
+
+function Banners() {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const isSuspended = useIsSuspended();
+  return (
+    <>
+      {!isOnline && (
+        <Notice strip tone="neutral" icon="cloud-offline-outline" message={t('offline.banner')} />
+      )}
+      {isSuspended && <Notice strip tone="danger" message={t('suspension.banner')} />}
+    </>
+  );
+}
+
+/** The frame of every screen: clear of the notch, home bar and keyboard, with the app's banners. */
+export function Screen({ header, children }) {
+  const insets = useSafeAreaInsets();
+  const isAboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottom = isAboveTabs ? 0 : insets.bottom;
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.screen}>
+      <View style={[layout.fill, { paddingTop: insets.top, paddingBottom: bottom }]}>
+        {header}
+        <Banners />
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A screen's scrolling content, inside the gutter. */
+export function Body({ contentStyle, ...props }) {
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.body, contentStyle]}
+      {...props}
+    />
+  );
+}
+
+/** Holds the main action under the `Body`. */
+export function Footer({ children }) {
+  return <View style={styles.footer}>{children}</View>;
+}

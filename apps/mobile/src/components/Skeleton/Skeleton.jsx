@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Card from '../Card/Card';
+import { Stack } from '../Stack/Stack';
+import styles from './Skeleton.styles';
+
+const LINE_WIDTHS = ['45%', '85%', '65%'];
+
+export default function Skeleton({ cards = 3, style = styles.inGutter }) {
+  const { t } = useTranslation();
+  return (
+    <Stack role="progressbar" aria-label={t('common.loading')} style={style}>
+      {Array.from({ length: cards }, (_, index) => (
+        <Card key={index}>
+          {LINE_WIDTHS.map((width) => (
+            <View key={width} style={[styles.line, { width }]} />
+          ))}
+        </Card>
+      ))}
+    </Stack>
+  );
+}

@@ -1,0 +1,43 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout } from '../../theme';
+import Text from '../Text/Text';
+import Touchable from '../Touchable/Touchable';
+import styles from './Toast.styles';
+
+const SHOWN_MS = 3000;
+const SHOWN_WITH_ACTION_MS = 6000;
+const ABOVE_TABS_AND_FOOTERS = 88;
+
+/** Opened through `useToast`. */
+export default function Toast({ message, actionLabel, onAction, onDone }) {
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+    const timer = setTimeout(onDone, onAction ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [message, onAction, onDone]);
+
+  function act() {
+    onDone();
+    onAction();
+  }
+
+  const place = { bottom: insets.bottom + ABOVE_TABS_AND_FOOTERS };
+  return (
+    <View role="status" style={[styles.toast, place, !onAction && styles.untouchable]}>
+      <Text variant="detail" color="onPrimary" style={layout.fill}>
+        {message}
+      </Text>
+      {onAction && (
+        <Touchable onPress={act} style={styles.action}>
+          <Text variant="label" color="primaryTint">
+            {actionLabel}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}

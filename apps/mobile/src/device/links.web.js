@@ -1,0 +1,3 @@
+export const pendingLink = () => window.location.href;
+
+export const forgetLink = () => window.history.replaceState(null, '', '/app/');

@@ -1,0 +1,21 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+function storageUnder(prefix) {
+  return {
+    async get(name) {
+      return JSON.parse(await AsyncStorage.getItem(prefix + name));
+    },
+    set: (name, value) => AsyncStorage.setItem(prefix + name, JSON.stringify(value)),
+    remove: (name) => AsyncStorage.removeItem(prefix + name),
+    async clear() {
+      const keys = await AsyncStorage.getAllKeys();
+      await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(prefix)));
+    },
+  };
+}
+
+/** JSON values that belong to the installation, such as its language. */
+export const deviceStorage = storageUnder('ilson.device.');
+
+/** JSON values that belong to one account: its cache, draft and outbox. */
+export const accountStorage = (userId) => storageUnder(`ilson.account.${userId}.`);

@@ -1,0 +1,41 @@
+import { useQuery } from '@tanstack/react-query';
+import { deviceStorage } from '../device/storage';
+import { fetchCategories } from '../services/server.service';
+import { keys } from './keys';
+
+async function fetchAndKeep() {
+  const { items } = await fetchCategories();
+  // Without this copy the app still works; it only needs the network for its next start.
+  deviceStorage.set('catalogue', items).catch(() => {});
+  return items;
+}
+
+/** Shows the catalogue kept on the device, marked stale so that the server's replaces it. */
+export async function restoreCatalogue(queryClient) {
+  const items = await deviceStorage.get('catalogue');
+  if (items && !queryClient.getQueryData(keys.catalogue())) {
+    queryClient.setQueryData(keys.catalogue(), items, { updatedAt: 1 });
+  }
+}
+
+const indexes = new WeakMap();
+
+function indexed(items) {
+  if (!indexes.has(items)) {
+    const byId = new Map(items.map((category) => [category.id, category]));
+    indexes.set(items, {
+      items,
+      find: (id) => byId.get(id),
+      childrenOf: (parentId) => items.filter((category) => category.parentId === parentId),
+      iconOf: (id) => byId.get(byId.get(id)?.parentId ?? id)?.icon ?? 'apps-outline',
+    });
+  }
+  return indexes.get(items);
+}
+
+const catalogueQuery = { queryKey: keys.catalogue(), queryFn: fetchAndKeep, select: indexed };
+
+export const useCatalogueQuery = () => useQuery(catalogueQuery);
+
+/** `{items, find(id), childrenOf(id | null), iconOf(id)}`, always there behind sign-in. */
+export const useCatalogue = () => useQuery({ ...catalogueQuery, refetchOnMount: false }).data;

@@ -1,0 +1,111 @@
+// Values as people read them. Dates and times are Seoul's, wherever the phone is.
+import { TZDate } from '@date-fns/tz';
+import {
+  DAY_MS,
+  HOUR_MS,
+  regionLabel,
+  regionName,
+  seoulDay,
+  startOfSeoulDay,
+  toMs,
+} from '@ilson/domain';
+import { format } from 'date-fns/format';
+import { enUS } from 'date-fns/locale/en-US';
+import { ko } from 'date-fns/locale/ko';
+import { i18n, LANGUAGES } from './index';
+
+const MINUTE_MS = 60_000;
+
+const grouped = (number) => String(number).replace(/\B(?=(\d{3})+(?!\d))/g, ',');
+
+/** 355000 → "35만 5,000원" */
+function koreanWon(amount) {
+  const units = [
+    [Math.floor(amount / 1e8), '억'],
+    [Math.floor(amount / 1e4) % 1e4, '만'],
+    [amount % 1e4, ''],
+  ];
+  const spoken = units.filter(([count]) => count).map(([count, unit]) => grouped(count) + unit);
+  return spoken.join(' ') + (amount % 1e4 ? '원' : ' 원');
+}
+
+function formattersFor(language) {
+  const t = i18n.getFixedT(language);
+  const locale = language === 'ko' ? ko : enUS;
+  const inSeoul = (instant, pattern) =>
+    format(new TZDate(toMs(instant), 'Asia/Seoul'), t(`pattern.${pattern}`), { locale });
+
+  /** A `{ko, en}` label from the catalogue. */
+  const label = (text) => text?.[language] ?? '';
+
+  const won = (amount) => (language === 'ko' ? koreanWon(amount) : `₩${grouped(amount)}`);
+
+  function day(calendarDay) {
+    const isThisYear = calendarDay.slice(0, 4) === seoulDay(Date.now()).slice(0, 4);
+    return inSeoul(startOfSeoulDay(calendarDay), isThisYear ? 'day' : 'dayWithYear');
+  }
+
+  function span(ms) {
+    if (ms >= DAY_MS) return t('span.days', { count: Math.floor(ms / DAY_MS) });
+    if (ms >= HOUR_MS) return t('span.hours', { count: Math.floor(ms / HOUR_MS) });
+    return t('span.minutes', { count: Math.max(1, Math.floor(ms / MINUTE_MS)) });
+  }
+
+  function answer(field, value) {
+    const option = (choice) => label(field.options.find((at) => at.value === choice)?.label);
+    if (field.options) return [value].flat().map(option).join(', ');
+    if (field.type === 'boolean') return t(value ? 'common.yes' : 'common.no');
+    if (field.type === 'region') return regionLabel(value, language);
+    if (field.type === 'text') return value;
+    return [grouped(value), label(field.unit)].join(language === 'ko' ? '' : ' ').trim();
+  }
+
+  return {
+    label,
+    won,
+    day,
+    /** The answer to one of a subcategory's questions. */
+    answer,
+    number: grouped,
+    categoryName: (category) => (language === 'ko' ? category?.nameKo : category?.nameEn) ?? '',
+    /** A customer's or a pro's name; deleted accounts have none. */
+    personName: (person) => person.businessName ?? person.displayName ?? t('common.formerUser'),
+    region: (code) => regionLabel(code, language),
+    regionName: (code) => regionName(code, language),
+    /** "서울 마포구", or "마포구 → 분당구" for a route. */
+    place: ({ regionCode, conditions }) =>
+      conditions?.destination
+        ? [regionCode, conditions.destination].map((code) => regionName(code, language)).join(' → ')
+        : regionLabel(regionCode, language),
+    /** A quote's price with its subcategory's unit. */
+    price: (priceKrw, priceUnit = 'total') =>
+      priceKrw === null ? t('price.open') : t(`price.${priceUnit}`, { amount: won(priceKrw) }),
+    schedule({ scheduleType, dateFrom, dateTo, timeSlot }) {
+      const isOneDay = scheduleType === 'date' || dateFrom === dateTo;
+      const days =
+        scheduleType === 'flexible'
+          ? t('schedule.flexible')
+          : (isOneDay ? [dateFrom] : [dateFrom, dateTo]).map(day).join(' ~ ');
+      return timeSlot ? `${days} · ${t(`timeSlot.${timeSlot}`)}` : days;
+    },
+    time: (instant) => inSeoul(instant, 'time'),
+    date: (instant) => day(seoulDay(instant)),
+    dateTime: (instant) => `${day(seoulDay(instant))} ${inSeoul(instant, 'time')}`,
+    ago(instant, now) {
+      const ms = now - toMs(instant);
+      if (ms < MINUTE_MS) return t('span.justNow');
+      return ms < 14 * DAY_MS ? t('span.ago', { span: span(ms) }) : day(seoulDay(instant));
+    },
+    timeLeft: (instant, now) => t('span.left', { span: span(toMs(instant) - now) }),
+    /** The sentence for a refusal code. `limits` (`{min, max}`) makes it more exact. */
+    refusal: (code, limits) =>
+      t([...(limits ? [`limited.${code}`] : []), `refusal.${code}`, 'refusal.server_error'], {
+        min: grouped(limits?.min),
+        max: grouped(limits?.max),
+      }),
+  };
+}
+
+export const formatters = Object.fromEntries(
+  LANGUAGES.map((language) => [language, formattersFor(language)]),
+);

@@ -1,0 +1,49 @@
+import { REFUSALS } from '@ilson/domain';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { formatters } from './format';
+import { i18n } from './index';
+import { stringFiles, strings } from './strings';
+
+const entriesOf = (tree, path = '') =>
+  Object.entries(tree).flatMap(([key, entry]) =>
+    Array.isArray(entry) ? [[path + key, entry]] : entriesOf(entry, `${path}${key}.`),
+  );
+
+test('every string exists in both languages, with the same blanks to fill', () => {
+  const blanks = (text) => [...new Set(text.match(/{{\w+}}/g))].sort();
+  const faulty = entriesOf(strings).filter(
+    ([, [ko, en]]) => !ko || !en || String(blanks(ko)) !== String(blanks(en)),
+  );
+  expect(faulty).toEqual([]);
+});
+
+test('no strings file hides a group of another', () => {
+  expect(stringFiles.flatMap(Object.keys)).toEqual(Object.keys(strings));
+});
+
+test('every key that the code names, and every refusal, has its string', () => {
+  const source = join(__dirname, '..');
+  const named = readdirSync(source, { recursive: true })
+    .filter((file) => /(?<!\.test)\.jsx?$/.test(file))
+    .flatMap((file) => [...readFileSync(join(source, file), 'utf8').matchAll(/\bt\('([\w.]+)'/g)])
+    .map((match) => match[1]);
+  const refusals = Object.keys(REFUSALS).map((code) => `refusal.${code}`);
+  expect([...named, ...refusals].filter((key) => !i18n.exists(key))).toEqual([]);
+});
+
+test('prices read as Koreans say them', () => {
+  const { won, price } = formatters.ko;
+  expect([350_000, 355_000, 5000, 120_000_000].map(won)).toEqual([
+    '35만 원',
+    '35만 5,000원',
+    '5,000원',
+    '1억 2,000만 원',
+  ]);
+  expect(price(null, 'hour')).toBe('상담 후 결정');
+  expect(formatters.en.price(40_000, 'hour')).toBe('₩40,000 an hour');
+});
+
+test("days and times are Seoul's", () => {
+  expect(formatters.ko.dateTime('2020-02-29T15:30:00Z')).toBe('2020년 3월 1일 (일) 오전 12:30');
+});

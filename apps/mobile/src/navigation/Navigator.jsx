@@ -1,0 +1,33 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
+import LiveAlerts from '../components/LiveAlerts/LiveAlerts';
+import { colors } from '../theme';
+import { linking } from './linking';
+import { STACK_ROUTES } from './routes';
+import Tabs from './Tabs';
+
+const Stack = createNativeStackNavigator();
+
+const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
+
+/** `firstScreen`, if given, opens over the tabs in place of any link. */
+export default function Navigator({ firstScreen }) {
+  const { t } = useTranslation();
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={theme}
+      initialState={firstScreen && { routes: [{ name: 'Tabs' }, { name: firstScreen }] }}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false, animation: 'slide_from_right' }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {STACK_ROUTES.map(({ name, component }) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+      <LiveAlerts />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { Loaded, Screen } from '../components';
+import { useMeQuery } from '../hooks/useAccount';
+import { useCatalogueQuery } from '../hooks/useCatalogue';
+import { useSession } from '../hooks/useSession';
+import LiveProvider from '../providers/LiveProvider';
+import OverlayProvider from '../providers/OverlayProvider';
+import { AccountQueries, SignedOutQueries } from '../providers/QueryProviders';
+import OnboardingScreen from '../screens/Onboarding/OnboardingScreen';
+import SignInScreen from '../screens/SignIn/SignInScreen';
+import Navigator from './Navigator';
+
+function SignedIn() {
+  const me = useMeQuery();
+  const catalogue = useCatalogueQuery();
+  const [firstScreen, setFirstScreen] = useState();
+
+  const awaited = [me, catalogue].find((query) => !query.data);
+  if (awaited) {
+    return (
+      <Screen>
+        <Loaded query={awaited} />
+      </Screen>
+    );
+  }
+  if (!me.data.displayName) return <OnboardingScreen onChooseFirstScreen={setFirstScreen} />;
+  return (
+    <LiveProvider>
+      <Navigator firstScreen={firstScreen} />
+    </LiveProvider>
+  );
+}
+
+/** Sign-in and onboarding stand outside the navigator, so a link waits until they are done. */
+export default function Root() {
+  const session = useSession();
+  if (!session) {
+    return (
+      <SignedOutQueries>
+        <SignInScreen />
+      </SignedOutQueries>
+    );
+  }
+  return (
+    <AccountQueries key={session.userId} userId={session.userId}>
+      <OverlayProvider>
+        <SignedIn />
+      </OverlayProvider>
+    </AccountQueries>
+  );
+}

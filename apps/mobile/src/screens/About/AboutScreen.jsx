@@ -1,0 +1,9 @@
+import { Screen, Text } from '../../components';
+
+export default function AboutScreen() {
+  return (
+    <Screen>
+      <Text>About</Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Screen, Text } from '../../components';
+
+export default function AccountEditScreen() {
+  return (
+    <Screen>
+      <Text>AccountEdit</Text>
+    </Screen>
+  );
+}

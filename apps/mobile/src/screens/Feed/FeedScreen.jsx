@@ -1,0 +1,9 @@
+import { Screen, Text } from '../../components';
+
+export default function FeedScreen() {
+  return (
+    <Screen>
+      <Text>Feed</Text>
+    </Screen>
+  );
+}

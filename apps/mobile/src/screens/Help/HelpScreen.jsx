@@ -1,0 +1,9 @@
+import { Screen, Text } from '../../components';
+
+export default function HelpScreen() {
+  return (
+    <Screen>
+      <Text>Help</Text>
+    </Screen>
+  );
+}

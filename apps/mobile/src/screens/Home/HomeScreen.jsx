@@ -1,0 +1,9 @@
+import { Screen, Text } from '../../components';
+
+export default function HomeScreen() {
+  return (
+    <Screen>
+      <Text>Home</Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Screen, Text } from '../../components';
+
+export default function JobsScreen() {
+  return (
+    <Screen>
+      <Text>Jobs</Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Screen, Text } from '../../components';
+
+export default function NewRequestScreen() {
+  return (
+    <Screen>
+      <Text>NewRequest</Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Screen, Text } from '../../components';
+
+export default function NotificationsScreen() {
+  return (
+    <Screen>
+      <Text>Notifications</Text>
+    </Screen>
+  );
+}

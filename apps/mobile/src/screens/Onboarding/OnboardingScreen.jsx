@@ -1,0 +1,9 @@
+import { Screen, Text } from '../../components';
+
+export default function OnboardingScreen() {
+  return (
+    <Screen>
+      <Text>Onboarding</Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Screen, Text } from '../../components';
+
+export default function ReportScreen() {
+  return (
+    <Screen>
+      <Text>Report</Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Screen, Text } from '../../components';
+
+export default function RequestDetailScreen() {
+  return (
+    <Screen>
+      <Text>RequestDetail</Text>
+    </Screen>
+  );
+}

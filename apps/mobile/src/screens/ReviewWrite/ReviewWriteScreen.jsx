@@ -1,0 +1,9 @@
+import { Screen, Text } from '../../components';
+
+export default function ReviewWriteScreen() {
+  return (
+    <Screen>
+      <Text>ReviewWrite</Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Screen, Text } from '../../components';
+
+export default function SettingsScreen() {
+  return (
+    <Screen>
+      <Text>Settings</Text>
+    </Screen>
+  );
+}

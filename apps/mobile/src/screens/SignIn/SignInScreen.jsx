@@ -1,0 +1,9 @@
+import { Screen, Text } from '../../components';
+
+export default function SignInScreen() {
+  return (
+    <Screen>
+      <Text>SignIn</Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Screen, Text } from '../../components';
+
+export default function SupportScreen() {
+  return (
+    <Screen>
+      <Text>Support</Text>
+    </Screen>
+  );
+}
