@@ -1,12 +1,16 @@
+import auto from './auto.js';
 import cleaning from './cleaning.js';
 import construction from './construction.js';
 import finance from './finance.js';
 import installation from './installation.js';
 import interior from './interior.js';
+import legal from './legal.js';
+import lessons from './lessons.js';
 import moving from './moving.js';
 import outsourcing from './outsourcing.js';
 import pest from './pest.js';
 import repair from './repair.js';
+import self from './self.js';
 import transport from './transport.js';
 import tutoring from './tutoring.js';
 
@@ -22,7 +26,11 @@ export const categories = [
   construction,
   outsourcing,
   tutoring,
+  lessons,
+  self,
+  legal,
   finance,
+  auto,
 ].flat();
 
 export const categoryById = new Map(categories.map((category) => [category.id, category]));

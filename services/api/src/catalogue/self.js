@@ -1,0 +1,379 @@
+import { category, many, none, number, one, other, service, text, yesNo } from './builders.js';
+import { books, fare, marking, report, revisions, rush, trial, venue } from './costs.js';
+import { ageGroup, availability, experience, hasDeadline, perWeek } from './questions.js';
+
+const fluency = one(
+  'level',
+  '실력 | Level',
+  '지금은 어느 정도 하세요? | How well do you speak it now?',
+  {
+    first: '처음 배움 | Complete beginner',
+    words: '단어로 말함 | A few words',
+    everyday: '일상 대화 가능 | Everyday talk',
+    fluent: '자유로운 대화 | Fluent',
+  },
+).card();
+
+const purpose = (labels) =>
+  one('goal', '목적 | Goal', '어디에 쓰고 싶으세요? | What is it for?', labels).card();
+
+const nativeTeacher = yesNo(
+  'native',
+  '원어민 | Native speaker',
+  '꼭 원어민 선생님이어야 하나요? | Must the teacher be a native speaker?',
+);
+
+const timeLeft = one(
+  'timeLeft',
+  '남은 기간 | Time left',
+  '시험까지 얼마나 남았나요? | How long until the test?',
+  {
+    month: '시험까지 1개월 안 | Test within a month',
+    quarter: '시험까지 2~3개월 | Test in 2–3 months',
+    longer: '시험까지 4개월 이상 | Test in 4 months or more',
+    undecided: '시험일 미정 | No test date yet',
+  },
+).card();
+
+const sessions = number(
+  'sessions',
+  '횟수 | Sessions',
+  '몇 번쯤 만나고 싶으세요? | About how many sessions?',
+  '회 | sessions',
+  [1, 50],
+);
+
+const studyBook = '공부하던 교재가 있으면 올려 주세요. | A book that you have been using, if any.';
+
+export default category(
+  'self',
+  '자기계발 | Self-improvement',
+  {
+    icon: 'bulb-outline',
+    place: 'either',
+    priceUnit: 'hour',
+    words: '자기개발, 공부, 코칭, 배우기, 배우고, learn',
+  },
+  [
+    service('english', '영어 회화 | English conversation', {
+      words: `화상 영어, 원어민, 전화 영어, 비즈니스 영어, 성인 영어, 여행 영어, 프리토킹,
+        스피킹, 왕초보, speak english`,
+      photo: studyBook,
+      costs: { trial, books, marking, fare },
+      questions: [
+        purpose({
+          everyday: '일상 회화 | Everyday talk',
+          travel: '여행 영어 | Travel',
+          business: '비즈니스 영어 | Work',
+          interview: '영어 면접 | Interviews',
+          abroad: '유학·이민 | Moving abroad',
+        }),
+        fluency,
+        ageGroup,
+        nativeTeacher,
+        perWeek.card(),
+        availability,
+      ],
+    }),
+    service('language', '제2외국어 | Other languages', {
+      words: `일본어, 중국어, 스페인어, 프랑스어, 독일어, 베트남어, 러시아어, 일어, 불어,
+        외국어, japanese, chinese, spanish, french, german`,
+      photo: studyBook,
+      costs: { trial, books, marking, fare },
+      questions: [
+        one('language', '언어 | Language', '어떤 언어를 배울까요? | Which language?', {
+          japanese: '일본어 | Japanese',
+          chinese: '중국어 | Chinese',
+          spanish: '스페인어 | Spanish',
+          french: '프랑스어 | French',
+          german: '독일어 | German',
+          vietnamese: '베트남어 | Vietnamese',
+          other,
+        }).card(),
+        text(
+          'otherLanguage',
+          '배울 언어 | Which language',
+          '배우고 싶은 언어를 적어 주세요. | Name the language.',
+        ).when('language', 'other'),
+        purpose({
+          hobby: '취미·여행 | Fun and travel',
+          business: '업무 | Work',
+          abroad: '유학·이민 | Moving abroad',
+        }),
+        fluency,
+        nativeTeacher.optional(),
+        perWeek,
+        availability,
+      ],
+    }),
+    service('language-test', '어학 시험 준비 | Language test preparation', {
+      words: `토익, 오픽, 토플, JLPT, 토익 스피킹, 토스, 아이엘츠, 텝스, 지텔프, HSK, TOEIC,
+        TOEFL, IELTS, OPIc`,
+      photo:
+        '최근 성적표를 이름과 수험 번호를 가리고 올려 주세요. | A recent score report, with name and number covered.',
+      costs: { books, mockExams: '모의시험 | Mock tests', marking, trial },
+      questions: [
+        one('test', '시험 | Test', '어떤 시험인가요? | Which test?', {
+          toeic: '토익 | TOEIC',
+          speaking: '오픽·토익 스피킹 | OPIc or TOEIC Speaking',
+          toefl: '토플 | TOEFL',
+          ielts: '아이엘츠 | IELTS',
+          jlpt: 'JLPT | JLPT',
+          hsk: 'HSK | HSK',
+          other,
+        }).card(),
+        text(
+          'target',
+          '목표 점수 | Target',
+          '목표 점수나 등급은 무엇인가요? | What score are you aiming for?',
+        ),
+        text(
+          'current',
+          '지금 점수 | Present score',
+          '지금 점수가 있으면 알려 주세요. | Your present score, if you have one.',
+        ).optional(),
+        timeLeft,
+        perWeek.card(),
+        availability,
+      ],
+    }),
+    service('korean', '외국인 한국어 | Korean as a foreign language', {
+      words: `토픽, TOPIK, 한국어 수업, 한국어 회화, 한국말, 사회통합프로그램, learn korean,
+        korean lessons, korean tutor, hangul, KIIP`,
+      photo: studyBook,
+      costs: { trial, books, marking, fare },
+      questions: [
+        purpose({
+          everyday: '생활 한국어 | Daily life',
+          work: '직장 한국어 | Work',
+          topik: 'TOPIK | TOPIK',
+          kiip: '사회통합프로그램 | KIIP',
+        }),
+        fluency,
+        one(
+          'teachingLanguage',
+          '설명 언어 | Taught in',
+          '어떤 언어로 설명하면 좋을까요? | Which language should the teacher explain in?',
+          {
+            korean: '한국어로 수업 | In Korean',
+            english: '영어로 설명 | In English',
+            chinese: '중국어로 설명 | In Chinese',
+            japanese: '일본어로 설명 | In Japanese',
+            vietnamese: '베트남어로 설명 | In Vietnamese',
+            other: '다른 언어로 설명 | In another language',
+          },
+        ).card(),
+        yesNo(
+          'readsHangul',
+          '한글 읽기 | Reads Hangul',
+          '한글을 읽을 수 있나요? | Can you read Hangul?',
+        ).when('level', 'first', 'words'),
+        perWeek,
+        availability,
+      ],
+    }),
+    service('career', '취업·면접 준비 | CV and interview coaching', {
+      priceUnit: 'visit',
+      words: `자소서, 이력서, 이직, 자기소개서, 모의 면접, 경력기술서, 포트폴리오, 취준,
+        공기업, 커리어, resume, job interview, career`,
+      photo:
+        '채용 공고를 올려 주세요. 이력서는 채팅으로 보내는 게 안전해요. | The job advert. A CV is safer sent in chat.',
+      costs: { marking, revisions, mock: '모의 면접 | Mock interview', rush },
+      questions: [
+        many('help', '도움 | Help', '어떤 도움이 필요하세요? | What would help?', {
+          letter: '자기소개서 | Cover letter',
+          cv: '이력서·경력기술서 | CV',
+          interview: '면접 | Interviews',
+          portfolio: '포트폴리오 | Portfolio',
+          direction: '진로 상담 | Career advice',
+        }).card(),
+        one(
+          'stage',
+          '경력 | Career stage',
+          '경력은 어느 정도인가요? | Where are you in your career?',
+          {
+            graduate: '신입 | First job',
+            junior: '경력 5년 미만 | Under 5 years',
+            senior: '경력 5년 이상 | 5 years or more',
+            returning: '재취업 | Returning to work',
+          },
+        ).card(),
+        text(
+          'role',
+          '지원 분야 | Role',
+          '어떤 업계와 직무에 지원하세요? | Which industry and role?',
+        ),
+        yesNo('hasDraft', '초안 | Has draft', '써 둔 초안이 있나요? | Do you have a draft?').when(
+          'help',
+          'letter',
+          'cv',
+          'portfolio',
+        ),
+        hasDeadline.card(),
+        sessions.optional(),
+      ],
+    }),
+    service('speech', '스피치·발표 | Public speaking', {
+      priceUnit: 'visit',
+      words: `발음, 목소리, 발표 불안, 말하기, 말 잘하기, 사투리, 프레젠테이션, 무대 공포증,
+        화술, speech, presentation`,
+      photo: '발표 자료나 원고가 있으면 올려 주세요. | Your slides or script, if any.',
+      costs: {
+        script: '원고 첨삭 | Script feedback',
+        video: '촬영 피드백 | Video feedback',
+        venue,
+        trial,
+      },
+      questions: [
+        many(
+          'concerns',
+          '고민 | Concern',
+          '무엇을 바꾸고 싶으세요? | What would you like to change?',
+          {
+            nerves: '긴장·떨림 | Nerves',
+            voice: '목소리 | Voice',
+            diction: '발음·사투리 | Diction or accent',
+            structure: '조리 있게 말하기 | Structure',
+          },
+        ).card(),
+        one('occasion', '상황 | Occasion', '어떤 자리를 준비하세요? | What is the occasion?', {
+          presentation: '발표 준비 | A presentation',
+          interview: '면접 준비 | An interview',
+          hosting: '강연·사회 | A talk or hosting',
+          everyday: '평소 대화 | Everyday talk',
+        }).card(),
+        ageGroup,
+        sessions.card(),
+        availability,
+      ],
+    }),
+    service('coding', '코딩·데이터 | Coding and data skills', {
+      words: `파이썬, 코테, 프로그래밍, 자바, 코딩 테스트, 알고리즘, 데이터 분석, 인공지능,
+        통계, AI, SQL, python, programming, javascript`,
+      photo:
+        '공부할 내용이나 막힌 화면을 올려 주세요. | The syllabus, or the screen where you are stuck.',
+      costs: {
+        trial,
+        codeReview: '코드 리뷰 | Code review',
+        questions: '수업 외 질문 | Questions between lessons',
+        books,
+      },
+      questions: [
+        many('topics', '분야 | Topic', '무엇을 배울까요? | What do you want to learn?', {
+          basics: '프로그래밍 기초 | Programming basics',
+          web: '웹 개발 | Web',
+          app: '앱·게임 | Apps or games',
+          data: '데이터 분석 | Data analysis',
+          ai: '인공지능 | AI',
+          algorithms: '코딩 테스트 | Coding tests',
+        }).card(),
+        purpose({
+          job: '취업·이직 | A job',
+          work: '업무 활용 | My work',
+          school: '학교 공부 | School',
+          project: '개인 프로젝트 | A project',
+        }),
+        experience.card(),
+        text(
+          'language',
+          '언어·도구 | Language',
+          '원하는 언어나 도구가 있나요? | Any particular language or tool?',
+        ).optional(),
+        perWeek,
+        availability,
+      ],
+    }),
+    service('office', '엑셀·컴퓨터 활용 | Office software', {
+      words: `컴활, 포토샵, 컴퓨터 배우기, 컴맹, 워드, 함수, 피벗, 스마트폰 배우기,
+        일러스트레이터, excel, photoshop, spreadsheet`,
+      photo:
+        '만들고 싶은 문서를 회사 정보를 가리고 올려 주세요. | What you want to make, with company details covered.',
+      costs: { trial, books, templates: '업무 양식 제작 | Making templates', fare },
+      questions: [
+        many('programs', '프로그램 | Software', '무엇을 배울까요? | Which software?', {
+          excel: '엑셀 | Excel',
+          slides: '파워포인트 | PowerPoint',
+          word: '한글·워드 | Word processing',
+          design: '포토샵·일러스트 | Photoshop or Illustrator',
+          basics: '컴퓨터·스마트폰 기초 | Computer and phone basics',
+        }).card(),
+        purpose({
+          work: '업무 활용 | Work',
+          certificate: '자격증 준비 | A certificate',
+          everyday: '일상 활용 | Everyday use',
+        }),
+        experience.card(),
+        one('computer', '컴퓨터 | Computer', '어떤 컴퓨터를 쓰세요? | Which computer do you use?', {
+          windows: '윈도우 | Windows',
+          mac: '맥 | Mac',
+          none,
+        }),
+        sessions.optional(),
+        availability,
+      ],
+    }),
+    service('certificate', '자격증 준비 | Certificate preparation', {
+      words: `공인중개사, 기사 시험, 전기기사, 정보처리기사, 전산회계, 기능사, 산업기사,
+        공무원 시험, 실기, 필기, licence exam`,
+      photo: studyBook,
+      costs: {
+        books,
+        mockExams: '모의시험 | Mock tests',
+        materials: '실습 재료 | Practice materials',
+        trial,
+      },
+      questions: [
+        text(
+          'certificate',
+          '자격증 | Certificate',
+          '어떤 자격증인가요? | Which certificate?',
+        ).card(),
+        many('parts', '시험 단계 | Parts', '어느 시험을 준비하세요? | Which parts?', {
+          written: '필기·1차 | Written',
+          practical: '실기·2차 | Practical',
+          interview: '면접 | Interview',
+        }).card(),
+        yesNo('retake', '재응시 | Retake', '전에 응시해 보셨나요? | Have you sat it before?'),
+        timeLeft,
+        perWeek,
+        availability,
+      ],
+    }),
+    service('image', '퍼스널 컬러·스타일 | Colour and style advice', {
+      place: 'site',
+      priceUnit: 'visit',
+      words: `퍼컬, 코디, 퍼스널컬러, 웜톤, 쿨톤, 골격 진단, 메이크업, 화장법, 쇼핑 동행, 패션,
+        makeup, personal color, stylist`,
+      photo:
+        '좋아하는 옷차림을 올려 주세요. 얼굴은 없어도 돼요. | Outfits that you like. Your face is not needed.',
+      costs: {
+        swatches: '컬러 카드 | Colour swatches',
+        report,
+        pouch: '화장품 점검 | Make-up bag review',
+        fare,
+      },
+      questions: [
+        many('services', '상담 | Service', '어떤 상담을 원하세요? | What would you like?', {
+          colour: '퍼스널 컬러 | Colour analysis',
+          body: '골격·체형 | Body shape',
+          makeup: '메이크업 | Make-up',
+          wardrobe: '옷장 코디 | Wardrobe',
+          shopping: '쇼핑 동행 | Shopping trip',
+        }).card(),
+        number(
+          'people',
+          '인원 | People',
+          '몇 명이 함께 받나요? | For how many people?',
+          '명 | people',
+          [1, 30],
+        ).card(),
+        one('occasion', '목적 | Occasion', '준비하는 자리가 있나요? | Is it for an occasion?', {
+          everyday: '평소 스타일 | Everyday',
+          work: '면접·직장 | Work or interviews',
+          wedding: '웨딩·촬영 | Wedding or shoot',
+        }).card(),
+        availability,
+      ],
+    }),
+  ],
+);
