@@ -13,6 +13,7 @@ export const keys = {
   myRequests: key('myRequests'),
   request: key('request'),
   feed: key('feed'),
+  feedHead: key('feedHead'),
   jobs: key('jobs'),
   pro: key('pro'),
   proReviews: key('proReviews'),
@@ -24,7 +25,7 @@ export const keys = {
   operator: key('operator'),
 };
 
-const NEVER_STORED = ['catalogue', 'proCount', 'operator'];
+const NEVER_STORED = ['catalogue', 'feedHead', 'proCount', 'operator'];
 
 /** The kinds kept in the account's stored cache. The catalogue has a place of its own. */
 export const STORED_KINDS = Object.keys(keys).filter((kind) => !NEVER_STORED.includes(kind));

@@ -9,12 +9,14 @@ import Overlay from '../Overlay/Overlay';
 import { Stack } from '../Stack/Stack';
 import Text from '../Text/Text';
 import styles from './Dialog.styles';
+import Facts from './Facts';
 
 /** Opened through `useConfirm`. It stands in for `Alert.alert`, which browsers lack. */
 export default function Dialog({
   title,
   message,
   details,
+  facts,
   confirmLabel,
   cancelLabel,
   destructive,
@@ -38,6 +40,7 @@ export default function Dialog({
             {title}
           </Text>
           {details}
+          {facts && <Facts facts={facts} />}
           {message && <Text color="soft">{message}</Text>}
           {error && <Notice tone="danger" message={format.refusal(error.code)} />}
           <Stack gap="xs" style={styles.actions}>

@@ -11,5 +11,8 @@ export default StyleSheet.create({
     backgroundColor: colors.card,
   },
   content: { gap: space.md, padding: space.xl, paddingBottom: space.lg },
+  facts: { padding: space.lg, borderRadius: radius.control, backgroundColor: colors.page },
+  fact: { alignItems: 'baseline' },
+  value: { flex: 1, textAlign: 'right' },
   actions: { marginTop: space.sm },
 });

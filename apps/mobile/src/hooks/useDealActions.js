@@ -1,0 +1,83 @@
+import { availableActions } from '@ilson/domain';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { decline, withdraw } from '../services/quotes.service';
+import { askToComplete, cancel, complete, hire } from '../services/requests.service';
+import { keys, keysTouchedByRequest } from './keys';
+import { useCatalogue } from './useCatalogue';
+import { useFormat } from './useFormat';
+import { useConfirm, useToast } from './useOverlays';
+import { useRefresh } from './useRefresh';
+import { useSituation } from './useSituation';
+
+const CALLS = {
+  hire: (request, { id, revision }) => hire(request.id, { acceptanceId: id, revision }),
+  decline: (request, quote) => decline(quote.id),
+  withdraw: (request, quote) => withdraw(quote.id),
+  askToComplete: (request) => askToComplete(request.id),
+  complete: (request) => complete(request.id),
+  cancel: (request) => cancel(request.id),
+};
+
+const DESTRUCTIVE = ['decline', 'withdraw', 'cancel'];
+
+/**
+ * The lifecycle's actions `available` to the user on a request and, if given, one of its quotes.
+ * `run(action)` asks first, and resolves to whether it was done. Accepting and revising take a
+ * form, so they go through `QuoteSheet` instead.
+ */
+export function useDealActions({ request, quote, pro }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const queryClient = useQueryClient();
+  const refresh = useRefresh();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const subcategory = useCatalogue().find(request.subcategoryId);
+  const available = availableActions(useSituation(request, quote));
+
+  const { mutateAsync: send } = useMutation({
+    mutationFn: (call) => call(),
+    onSuccess(reply) {
+      if (reply.id === request.id) queryClient.setQueryData(keys.request(request.id), reply);
+    },
+    // A refusal means that the screen was out of date.
+    onSettled: () => void refresh(...keysTouchedByRequest(request.id)),
+  });
+
+  function termsOfHire() {
+    const itemsWhere = (isIncluded) =>
+      subcategory.costItems
+        .filter(({ key }) => quote.includes.includes(key) === isIncluded)
+        .map(({ label }) => format.label(label))
+        .join(', ');
+    return [
+      { label: t('deal.terms.service'), value: format.categoryName(subcategory) },
+      { label: t('deal.terms.schedule'), value: format.schedule(request) },
+      { label: t('deal.terms.included'), value: itemsWhere(true) },
+      { label: t('deal.terms.excluded'), value: itemsWhere(false) },
+      {
+        label: t('deal.terms.price'),
+        value: format.price(quote.priceKrw, subcategory.priceUnit),
+        isKey: true,
+      },
+    ].filter(({ value }) => value);
+  }
+
+  async function run(action) {
+    const words = { name: pro && format.personName(pro), context: request.status };
+    const isDone = await confirm({
+      title: t(`deal.${action}.title`, words),
+      message: t(`deal.${action}.message`, words),
+      confirmLabel: t(`deal.${action}.label`),
+      facts: action === 'hire' ? termsOfHire() : undefined,
+      destructive: DESTRUCTIVE.includes(action),
+      // This is the quote that the dialog shows, even if a newer revision arrives behind it.
+      action: () => send(() => CALLS[action](request, quote)),
+    });
+    if (isDone) toast({ message: t(`deal.${action}.done`) });
+    return isDone;
+  }
+
+  return { available, run };
+}

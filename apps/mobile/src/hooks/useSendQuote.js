@@ -1,0 +1,24 @@
+import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { accept, revise } from '../services/quotes.service';
+import { keysTouchedByRequest } from './keys';
+import { useRefresh } from './useRefresh';
+
+const fingerprint = ({ note, priceKrw, includes }) =>
+  JSON.stringify([note, priceKrw, [...includes].sort()]);
+
+/** Returns `send({note, priceKrw, includes})`, which accepts the request, or revises `quote`. */
+export function useSendQuote(request, quote) {
+  const refresh = useRefresh();
+  const [clientId] = useState(randomUUID);
+  return useMutation({
+    async mutationFn(terms) {
+      if (quote) return revise(quote.id, terms);
+      // After a lost reply the server answers with the first try, which may have been edited since.
+      const sent = await accept(request.id, { clientId, ...terms });
+      return fingerprint(sent) === fingerprint(terms) ? sent : revise(sent.id, terms);
+    },
+    onSettled: () => void refresh(...keysTouchedByRequest(request.id)),
+  }).mutateAsync;
+}
