@@ -13,11 +13,10 @@ function publish(next) {
   listeners.forEach((listener) => listener());
 }
 
-async function leave(clean) {
-  if (!current) return;
-  const storage = accountStorage(current.userId);
+async function leave(clean, userId) {
+  if (!userId) return;
   publish(null);
-  await Promise.all([secrets.remove(SECRET_KEY), clean(storage)]);
+  await Promise.all([secrets.remove(SECRET_KEY), clean(accountStorage(userId))]);
 }
 
 export const session = {
@@ -38,11 +37,11 @@ export const session = {
   },
 
   /** The server no longer takes the token. Unsent work waits for the account's return. */
-  expire: () => leave((storage) => storage.remove('cache')),
+  expire: () => leave((storage) => storage.remove('cache'), current?.userId),
 
-  /** The user chose to leave, so nothing of theirs stays. */
-  async end() {
-    await leave((storage) => storage.clear());
+  /** The user chose to leave, so nothing of theirs stays, even if their token expired on the way. */
+  async end(userId = current?.userId) {
+    await leave((storage) => storage.clear(), userId);
     forgetLink();
   },
 };

@@ -1,1 +1,93 @@
-export default {};
+export default {
+  leaveGuard: {
+    title: ['저장하지 않고 나갈까요?', 'Leave without saving?'],
+    message: ['입력한 내용이 사라져요.', 'What you entered will be lost.'],
+    leave: ['나가기', 'Leave'],
+    stay: ['계속 작성', 'Keep editing'],
+  },
+  account: {
+    title: ['내 정보', 'My details'],
+    edit: ['내 정보 수정', 'Edit my details'],
+    photo: ['프로필 사진', 'Profile photo'],
+    name: ['이름', 'Name'],
+    nameHint: [
+      '요청, 채팅, 후기에 보이는 이름이에요.',
+      'Shown on your requests, chats and reviews.',
+    ],
+    saved: ['저장했어요.', 'Saved.'],
+  },
+  settings: {
+    switchTo: {
+      customer: ['고객 모드로 전환', 'Switch to customer mode'],
+      pro: ['전문가 모드로 전환', 'Switch to professional mode'],
+    },
+    becomePro: ['전문가로 활동하기', 'Work as a professional'],
+    viewProfile: ['내 프로필 보기', 'View my profile'],
+    editProfile: ['프로필 수정', 'Edit my profile'],
+    alerts: ['알림', 'Alerts'],
+    alertsHint: [
+      '꺼 두어도 알림 목록에서는 볼 수 있어요.',
+      'The Notifications list fills even when these are off.',
+    ],
+    alert: {
+      messages: ['채팅 메시지', 'Chat messages'],
+      quotes: ['견적과 진행 상황', 'Quotes and progress'],
+      feed: ['내게 맞는 새 요청', 'New matching requests'],
+      other: ['후기와 사업자등록 확인', 'Reviews and verification'],
+    },
+    allowAlerts: [
+      '기기 알림이 꺼져 있어요. 눌러서 켜 주세요.',
+      'Alerts are off on this device. Tap to turn them on.',
+    ],
+    alertsRefused: [
+      '기기나 브라우저 설정에서 일손의 알림을 허용해 주세요.',
+      'Allow alerts from Ilson in your device or browser settings.',
+    ],
+    language: ['언어', 'Language'],
+    languageName: ['한국어', 'English'],
+    assistance: ['도움', 'Help'],
+    account: ['계정', 'Account'],
+  },
+  support: {
+    title: ['고객센터 문의', 'Contact support'],
+    intro: [
+      '운영자가 직접 읽어요. 어떤 요청에서 무슨 일이 있었는지 적어 주시면 더 빨리 살펴볼 수 있어요.',
+      'An operator reads every inquiry. Say which request it is about and what happened.',
+    ],
+    subject: ['제목', 'Subject'],
+    body: ['문의 내용', 'Message'],
+    send: ['문의 보내기', 'Send'],
+    sent: ['문의를 접수했어요.', 'Your inquiry was sent.'],
+  },
+  about: {
+    title: ['일손 정보', 'About Ilson'],
+    version: ['버전 {{version}}', 'Version {{version}}'],
+    credits: ['출처와 라이선스', 'Credits and licences'],
+    regions: {
+      title: ['지역 코드와 이름', 'Region codes and names'],
+      text: ['행정안전부', 'Ministry of the Interior and Safety (행정안전부)'],
+    },
+    boundaries: {
+      title: ['위치로 지역 찾기', 'Finding a region by location'],
+      text: [
+        '통계청 SGIS 경계(공공누리 제1유형)를 vuski/admdongkor(CC BY 4.0)와 southkorea/southkorea-maps가 가공했고, 일손이 조회용 좌표로 줄였어요.',
+        'Boundaries from Statistics Korea SGIS (KOGL Type 1), as processed by vuski/admdongkor (CC BY 4.0) and southkorea/southkorea-maps, reduced here to look-up points.',
+      ],
+    },
+    englishNames: {
+      title: ['영문 지역 이름', 'English region names'],
+      text: ['Google libaddressinput (CC BY 4.0)', 'Google libaddressinput (CC BY 4.0)'],
+    },
+    font: {
+      title: ['글꼴', 'Typeface'],
+      text: [
+        'Pretendard © 길형진 (SIL Open Font License 1.1)',
+        'Pretendard © Kil Hyung-jin (SIL Open Font License 1.1)',
+      ],
+    },
+    icons: {
+      title: ['아이콘', 'Icons'],
+      text: ['Ionicons © Ionic (MIT)', 'Ionicons © Ionic (MIT)'],
+    },
+  },
+};

@@ -1,9 +1,82 @@
-import { Screen, Text } from '../../components';
+import { accountInput, LIMITS, MODES } from '@ilson/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Body,
+  ChoiceCard,
+  Field,
+  Footer,
+  FormField,
+  Header,
+  IconTile,
+  Notice,
+  Screen,
+  Stack,
+  SubmitButton,
+  Text,
+} from '../../components';
+import { useUpdateMe } from '../../hooks/useAccount';
+import { useSignOut } from '../../hooks/useSignOut';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
 
-export default function OnboardingScreen() {
+const ICONS = { customer: 'search', pro: 'construct' };
+
+export default function OnboardingScreen({ onChooseFirstScreen }) {
+  const { t } = useTranslation();
+  const updateMe = useUpdateMe();
+  const signOut = useSignOut();
+  const [mode, setMode] = useState('customer');
+  const isPro = mode === 'pro';
+
+  const form = useValidatedForm({
+    schema: accountInput,
+    defaultValues: { displayName: '' },
+    onSubmit(name) {
+      // Saving the name ends onboarding, so the next screen has to be chosen first.
+      onChooseFirstScreen(isPro ? 'ProProfileEdit' : undefined);
+      return updateMe.mutateAsync(name);
+    },
+  });
+
   return (
-    <Screen>
-      <Text>Onboarding</Text>
+    <Screen header={<Header onBack={signOut} />}>
+      <Body>
+        <Text role="heading" variant="hero">
+          {t('onboarding.title')}
+        </Text>
+        <FormField
+          form={form}
+          name="displayName"
+          label={t('account.name')}
+          hint={t('account.nameHint')}
+          limits={LIMITS.displayName}
+          autoComplete="name"
+        />
+        <Field label={t('onboarding.mode')}>
+          <Stack gap="sm" role="radiogroup" aria-label={t('onboarding.mode')}>
+            {MODES.map((value) => (
+              <ChoiceCard
+                key={value}
+                label={t(`onboarding.${value}.label`)}
+                hint={t(`onboarding.${value}.hint`)}
+                leading={<IconTile icon={ICONS[value]} />}
+                selected={value === mode}
+                onPress={() => setMode(value)}
+              />
+            ))}
+          </Stack>
+          <Text variant="meta" color="muted">
+            {t('onboarding.modeHint')}
+          </Text>
+        </Field>
+        {isPro && <Notice message={t('onboarding.needsCertificate')} />}
+      </Body>
+      <Footer>
+        <SubmitButton
+          form={form}
+          label={isPro ? t('onboarding.startPro') : t('onboarding.start')}
+        />
+      </Footer>
     </Screen>
   );
 }

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, DemoMark, Icon, Logo, Row, Stack, Text } from '../../components';
+import { chooseLanguage, LANGUAGES } from '../../i18n';
+import { layout } from '../../theme';
+import styles from './SignIn.styles';
+
+const STEPS = [
+  ['request', 'create-outline'],
+  ['compare', 'receipt-outline'],
+  ['hire', 'chatbubbles-outline'],
+];
+
+export function Masthead() {
+  const { t, i18n } = useTranslation();
+  const other = LANGUAGES.find((language) => language !== i18n.language);
+  return (
+    <Row style={styles.masthead}>
+      <Logo size={32} />
+      <Row style={layout.fill}>
+        <Text variant="title">{t('common.appName')}</Text>
+        <DemoMark />
+      </Row>
+      <Button
+        small
+        variant="quiet"
+        icon="globe-outline"
+        label={t('settings.languageName', { lng: other })}
+        onPress={() => chooseLanguage(other)}
+      />
+    </Row>
+  );
+}
+
+export default function Welcome() {
+  const { t } = useTranslation();
+  return (
+    <Stack gap="xl" style={styles.hero}>
+      <Stack gap="sm">
+        <Text role="heading" variant="hero" color="onPrimary">
+          {t('signIn.promise')}
+        </Text>
+        <Text variant="detail" color="primaryWash">
+          {t('signIn.range')}
+        </Text>
+      </Stack>
+      <Row style={styles.steps}>
+        {STEPS.map(([step, icon]) => (
+          <View key={step} style={styles.step}>
+            <Icon name={icon} size={22} color="onPrimary" />
+            <Text centered variant="tag" color="onPrimary">
+              {t(`signIn.steps.${step}`)}
+            </Text>
+          </View>
+        ))}
+      </Row>
+    </Stack>
+  );
+}
