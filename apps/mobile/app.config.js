@@ -1,5 +1,13 @@
 const BLUE = '#2563EB';
 
+// Libraries and Expo's template declare these; the app uses none of them.
+const UNUSED_PERMISSIONS = [
+  'ACCESS_FINE_LOCATION',
+  'ACCESS_BACKGROUND_LOCATION',
+  'RECEIVE_BOOT_COMPLETED',
+  'SYSTEM_ALERT_WINDOW',
+];
+
 module.exports = {
   name: '일손',
   slug: 'ilson',
@@ -8,14 +16,40 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: 'app.ilson', infoPlist: { CFBundleDevelopmentRegion: 'ko' } },
+  ios: {
+    bundleIdentifier: 'app.ilson',
+    infoPlist: { CFBundleDevelopmentRegion: 'ko', NSLocationDefaultAccuracyReduced: true },
+  },
   android: {
     package: 'app.ilson',
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BLUE },
+    blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
   web: { lang: 'ko', favicon: './assets/icon.png', themeColor: BLUE },
   experiments: { baseUrl: '/app' },
   plugins: [
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BLUE }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission:
+          '요청, 채팅, 프로필, 사업자등록증에 넣을 사진을 찍을 때 카메라를 사용해요.',
+        photosPermission: '요청, 채팅, 프로필, 사업자등록증에 넣을 사진을 고를 때 앨범을 사용해요.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          '요청할 지역을 채울 때만 대략적인 위치를 사용해요. 위치는 기기 밖으로 보내지 않아요.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-notifications', { icon: './assets/mark.png', color: BLUE }],
+    '@react-native-community/datetimepicker',
   ],
 };

@@ -1,0 +1,37 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Photo from '../Photo/Photo';
+import PhotoViewer from '../PhotoViewer/PhotoViewer';
+import { Row } from '../Stack/Stack';
+import Touchable from '../Touchable/Touchable';
+import styles from './RequestFacts.styles';
+
+/** `photo` is `{uri}` while it is on the device, or `{photoKey}`. */
+export function Thumbnail({ photo, style }) {
+  if (photo.uri) return <Image source={photo.uri} alt="" accessibilityLabel="" style={style} />;
+  return <Photo photoKey={photo.photoKey} style={style} />;
+}
+
+/** Thumbnails that open the viewer. */
+export default function PhotoStrip({ photos }) {
+  const { t } = useTranslation();
+  const [viewed, setViewed] = useState(null);
+  if (photos.length === 0) return null;
+  return (
+    <Row wrap>
+      {photos.map((photo, index) => (
+        <Touchable
+          key={photo.id ?? photo.photoKey}
+          aria-label={t('photos.view', { nth: index + 1 })}
+          onPress={() => setViewed(index)}
+        >
+          <Thumbnail photo={photo} style={styles.thumbnail} />
+        </Touchable>
+      ))}
+      {viewed !== null && (
+        <PhotoViewer photos={photos} initialIndex={viewed} onClose={() => setViewed(null)} />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useCatalogue } from '../../hooks/useCatalogue';
+import { useFormat } from '../../hooks/useFormat';
+import Card from '../Card/Card';
+import Text from '../Text/Text';
+import { AnswerRows, FactRow } from './FactRows';
+import PhotoStrip from './PhotoStrip';
+import styles from './RequestFacts.styles';
+
+/** A card with everything that the customer said. */
+export default function RequestFacts({ request }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const subcategory = useCatalogue().find(request.subcategoryId);
+  return (
+    <Card>
+      <FactRow label={t(subcategory?.place === 'route' ? 'facts.origin' : 'facts.region')}>
+        {format.region(request.regionCode)}
+      </FactRow>
+      <FactRow label={t('facts.schedule')}>{format.schedule(request)}</FactRow>
+      <AnswerRows subcategory={subcategory} conditions={request.conditions} />
+      <View style={styles.rule} />
+      <Text selectable>{request.description}</Text>
+      <PhotoStrip photos={request.photoKeys.map((photoKey) => ({ photoKey }))} />
+    </Card>
+  );
+}
