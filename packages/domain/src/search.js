@@ -4,7 +4,7 @@ import { canBeChoseong, disassemble, getChoseong } from 'es-hangul';
 const WEIGHT = { name: 3.5, nameWord: 3, searchWord: 2.2, phraseWord: 1.2, parent: 1.1 };
 
 /** How much of that worth is kept, by how well the typed word fits the term. */
-const FIT = { exact: 1, prefix: 0.75, halfTyped: 0.45, inside: 0.45 };
+const FIT = { exact: 1, prefix: 0.7, halfTyped: 0.45, inside: 0.4 };
 
 /** Results that score under this share of the best one are noise. */
 const CUT_OFF = 0.3;
@@ -15,15 +15,15 @@ const MAX_QUERY_LENGTH = 80;
 /** Words that say nothing about which service is meant. */
 const FILLERS = new Set(
   `안 못 좀 잘 더 수 것 거 곳 때 전 중 후 집 우리 저희 너무 자꾸 계속 많이 빨리 제 내 가요 나요 나와
-  해요 돼요 하고 싶 있 없 같 필요 부탁 문의 추천 견적 비용 가격 업체 전문가 사람 주세요 구해요 찾아요
+  해요 하고 싶 있 없 같 필요 부탁 문의 추천 견적 비용 가격 업체 전문가 사람 주세요 구해요 찾아요
   a an the and or of to for in on at as with within from my me i im is are it its not no be do does
   need want please help someone get have has can how`.split(/\s+/),
 );
 
 const ENDINGS = new RegExp(
   `(${`에서 으로 이랑 부터 까지 이 가 을 를 은 는 에 도 의 랑
-  해주세요 해줘 하려고요 하려고 하는데 합니다 했어요 해요 할 하기 하고 해야
-  습니다 는데요 는데 어요 아요 나요 네요 어서 요`
+  해주세요 주세요 해줘 하려고요 하려고 하는데 합니다 했어요 해요 할 하기 하고 해야
+  습니다 는데요 는데 어요 아요 나요 네요 어서 서요 서 요`
     .split(/\s+/)
     .join('|')})$`,
 );
@@ -59,7 +59,15 @@ function spell(words) {
   // Without the ㅆ of the past tense, 막혔어요 and 막혀요 share a root.
   const root = stems.map((word) => keystrokes(word).replace(/ㅆ$/, '')).join('');
   const keys = words.map(keystrokes);
-  return { text, keys: keys.join(''), firstWord: keys[0], root, isPhrase: words.length > 1 };
+  return {
+    text,
+    root,
+    bare: stems.join(''),
+    keys: keys.join(''),
+    firstWordKeys: keys[0],
+    initials: getChoseong(text),
+    isPhrase: words.length > 1,
+  };
 }
 
 /** Every term of the catalogue by its text, each with its worth to the services that it names. */
@@ -68,9 +76,7 @@ function buildIndex(services, parentOf) {
 
   function addTerm(words, service, weight) {
     const text = words.join('');
-    if (!terms.has(text)) {
-      terms.set(text, { ...spell(words), initials: getChoseong(text), weights: new Map() });
-    }
+    if (!terms.has(text)) terms.set(text, { spelling: spell(words), weights: new Map() });
     const { weights } = terms.get(text);
     weights.set(service, Math.max(weight, weights.get(service) ?? 0));
   }
@@ -105,7 +111,7 @@ function fitter(words, { unfinished }) {
   const { text, keys, root, isPhrase } = spell(words);
   const korean = isKorean(text);
   const mayBePrefix = unfinished || (korean && text.length > 1);
-  const mayBeInside = korean && text.length > 1 && !isPhrase;
+  const isLongWord = text.length > 1 && !isPhrase;
 
   if ([...keys].every((key) => canBeChoseong(key))) {
     if (!mayBePrefix) return () => 0;
@@ -114,12 +120,13 @@ function fitter(words, { unfinished }) {
   }
   return (term) => {
     if (term.keys === keys) return FIT.exact;
-    if (root && term.root === root && term.isPhrase === isPhrase) return FIT.exact;
+    if (root && term.root === root) return FIT.exact;
     // One word that merely opens a phrase is already counted as a word of that phrase.
-    if (term.isPhrase && !isPhrase && text.length > 1 && term.firstWord.startsWith(keys)) return 0;
+    if (term.isPhrase && isLongWord && term.firstWordKeys.startsWith(keys)) return 0;
     if (mayBePrefix && term.text.startsWith(text)) return FIT.prefix;
     if (unfinished && term.keys.startsWith(keys)) return FIT.halfTyped;
-    return mayBeInside && !term.isPhrase && term.text.includes(text) ? FIT.inside : 0;
+    const isInside = korean && isLongWord && !term.isPhrase && term.bare.includes(text);
+    return isInside ? FIT.inside : 0;
   };
 }
 
@@ -168,10 +175,10 @@ export function createCatalogueSearch(categories) {
   /** Each service's best match for one clue, as a Map. */
   function lookUp(fit) {
     const best = new Map();
-    for (const term of termList) {
-      const share = fit(term);
+    for (const { spelling, weights } of termList) {
+      const share = fit(spelling);
       if (!share) continue;
-      for (const [service, weight] of term.weights) {
+      for (const [service, weight] of weights) {
         best.set(service, Math.max(share * weight, best.get(service) ?? 0));
       }
     }
@@ -204,7 +211,7 @@ export function createCatalogueSearch(categories) {
   }
 
   return function search(query) {
-    const typed = toWords(query.trim().slice(0, MAX_QUERY_LENGTH));
+    const typed = toWords(query.normalize('NFC').trim().slice(0, MAX_QUERY_LENGTH));
     if (typed.length === 0) return [];
 
     const scores = new Map();
