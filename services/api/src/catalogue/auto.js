@@ -65,7 +65,7 @@ export default category(
   [
     service('maintenance', '정비·엔진오일 | Servicing and repair', {
       words: `카센터, 브레이크, 경고등, 차 수리, 차 고장, 자동차 수리, 오일 교환, 차에서 소리,
-        미션, 자동차 검사, 차 에어컨, 카센타, mechanic, oil change, brakes, car repair`,
+        미션, 자동차 검사, 카에어컨, 카센타, mechanic, oil change, brakes, car repair`,
       photo: '계기판과 문제가 있는 곳을 찍어 주세요. | The dashboard and the trouble spot.',
       costs: { parts, labour, diagnosis, collection, vat },
       questions: [
@@ -244,7 +244,7 @@ export default category(
           'tyres',
           '타이어 수 | Tyres',
           '타이어는 몇 개 바꿀까요? | How many tyres?',
-          '개 | tyres',
+          '개 | tyre(s)',
           [1, 6],
         ).when('jobs', 'tyres'),
         text('tyreSize', '규격 | Tyre size', '타이어 규격을 아세요? | Do you know the tyre size?')
@@ -271,7 +271,7 @@ export default category(
           'cars',
           '대수 | Cars',
           '몇 대를 볼까요? | How many cars?',
-          '대 | cars',
+          '대 | car(s)',
           [1, 10],
         ).card(),
         one('seller', '판매자 | Seller', '어디에서 사나요? | Who is selling?', {

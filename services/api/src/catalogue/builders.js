@@ -32,6 +32,7 @@ function question(field) {
     card: () =>
       changed({ onCard: true, ...withOptions((option) => standingAlone(option, field.short)) }),
     when: (key, ...values) => changed({ showIf: { key, in: values } }),
+    worded: (text) => changed({ label: bilingual(text) }),
     help: (text) => changed({ help: bilingual(text) }),
     decimal: () => changed({ decimal: true }),
     retired: () => changed({ retired: true }),

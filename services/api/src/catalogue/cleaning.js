@@ -30,7 +30,7 @@ const bathrooms = number(
   'bathrooms',
   '욕실 | Bathrooms',
   '욕실은 몇 개인가요? | How many bathrooms?',
-  '개 | bathrooms',
+  '개 | bathroom(s)',
   [1, 5],
 );
 
@@ -69,7 +69,13 @@ export default category(
         }).card(),
         homeType,
         homeArea.card(),
-        number('rooms', '방 | Rooms', '방은 몇 개인가요? | How many rooms?', '개 | rooms', [0, 10]),
+        number(
+          'rooms',
+          '방 | Rooms',
+          '방은 몇 개인가요? | How many rooms?',
+          '개 | room(s)',
+          [0, 10],
+        ),
         bathrooms,
         number(
           'balconies',
@@ -188,7 +194,8 @@ export default category(
     service('aircon', '에어컨 청소 | Air-conditioner cleaning', {
       priceUnit: 'item',
       words: `에어콘, 분해 세척, 에어컨 냄새, 에어컨 곰팡이, 에어컨 세척, 시스템 에어컨,
-        실외기 청소, 필터 청소, 냉난방기, aircon, AC cleaning, air conditioner smells`,
+        실외기 청소, 필터 청소, 냉난방기, aircon, AC cleaning, air conditioner smells,
+        AC`,
       photo:
         '에어컨 전체와 모델명 스티커, 송풍구를 찍어 주세요. | The unit, its model label and the vent.',
       costs: {
@@ -244,7 +251,7 @@ export default category(
           'units',
           '대수 | Units',
           '모두 몇 대인가요? | How many in all?',
-          '대 | units',
+          '대 | unit(s)',
           [1, 10],
         ).card(),
         one('placement', '설치 형태 | Placement', '어떻게 놓여 있나요? | How is it installed?', {
@@ -289,7 +296,7 @@ export default category(
           'count',
           '개수 | Pieces',
           '모두 몇 개인가요? | How many pieces?',
-          '개 | pieces',
+          '개 | piece(s)',
           [1, 100],
         ).card(),
         one(
@@ -442,7 +449,7 @@ export default category(
           'people',
           '가족 수 | People',
           '몇 명이 살고 있나요? | How many people live there?',
-          '명 | people',
+          '명 | person(s)',
           [1, 10],
         ),
         one('clutter', '물건 양 | Belongings', '물건은 얼마나 많은가요? | How much is there?', {

@@ -39,7 +39,7 @@ export default category(
   [
     service('demolition', '철거·원상복구 | Demolition and reinstatement', {
       words: `폐업, 폐기물, 상가 철거, 원복, 가벽 철거, 마루 철거, 가게 정리, 폐기물 처리,
-        strip out, waste removal`,
+        strip out, waste removal, 버리기, 대형 폐기물`,
       photo: '철거할 곳 전체와 나가는 길을 찍어 주세요. | Everything to come out, and the way out.',
       costs: {
         disposal,
@@ -148,21 +148,21 @@ export default category(
       photo: '바꿀 창마다 틀 전체가 보이게 찍어 주세요. | Each window, with its whole frame.',
       costs: { removal, ladderTruck, screens: '방충망 | Insect screens', makingGood, vat },
       questions: [
-        buildingType,
+        buildingType.card(),
         number(
           'large',
           '큰 창 | Large windows',
           '베란다 창처럼 큰 창은 몇 개인가요? | How many full-height windows?',
-          '개 큰 창 | large windows',
+          '개 | window(s)',
           [0, 50],
-        ).card(),
+        ),
         number(
           'small',
           '작은 창 | Small windows',
           '방이나 주방의 작은 창은 몇 개인가요? | How many smaller windows?',
-          '개 작은 창 | small windows',
+          '개 | window(s)',
           [0, 100],
-        ).card(),
+        ),
         one('glazing', '창호 | Glazing', '어떤 창을 원하세요? | What kind of window?', {
           single: '단창 | Single sash',
           double: '이중창 | Double sash',
@@ -170,7 +170,7 @@ export default category(
           advise: '창호 추천 필요 | Advise on windows',
         }).card(),
         floor,
-        occupancy,
+        occupancy.card(),
       ],
     }),
     service('insulation', '단열·방음 공사 | Insulation and soundproofing', {
@@ -335,7 +335,7 @@ export default category(
           'trees',
           '나무 수 | Trees',
           '나무는 몇 그루인가요? | How many trees?',
-          '그루 | trees',
+          '그루 | tree(s)',
           [1, 500],
         ).when('jobs', 'trees'),
         one('ground', '현장 | Site', '어떤 곳인가요? | What kind of site?', {

@@ -192,7 +192,7 @@ export default category(
     }),
     service('property-tax', '양도·상속·증여세 | Capital gains, inheritance and gift tax', {
       words: `양도세, 증여, 상속세, 양도소득세, 취득세, 종부세, 집 팔 때 세금, 비과세, 다주택,
-        해외주식 세금, 자금 출처, 세무사`,
+        해외주식 세금, 자금 출처, 세무사, 물려받기, 물려주기`,
       photo: noPhotos,
       costs: {
         estimate: '예상 세액 계산 | Tax estimate',
@@ -221,7 +221,7 @@ export default category(
           'homes',
           '주택 수 | Homes owned',
           '세대가 가진 집은 몇 채인가요? | How many homes does the household own?',
-          '채 | homes',
+          '채 | home(s)',
           [0, 50],
         ).when('assets', 'home'),
         one('stage', '단계 | Stage', '지금 어느 단계인가요? | What stage are you at?', {
@@ -300,7 +300,7 @@ export default category(
           'years',
           '대상 기간 | Years',
           '몇 해 치를 봐야 하나요? | How many years does it cover?',
-          '년 | years',
+          '년 | year(s)',
           [1, 10],
         ),
         hasDeadline,
@@ -359,7 +359,7 @@ export default category(
           'people',
           '인원 | People',
           '몇 명의 보험을 볼까요? | For how many people?',
-          '명 | people',
+          '명 | person(s)',
           [1, 10],
         ).card(),
         many('kinds', '보험 종류 | Policies', '어떤 보험인가요? | Which kinds of policy?', {

@@ -15,7 +15,7 @@ import { airconType, buildingType, homeArea, indoorUnits, model, supply } from '
 
 const FITTING_JOBS = ['fit', 'bring', 'move', 'supply'];
 
-const count = (label) => number('count', '개수 | Count', label, '개 | pcs', [1, 100]);
+const count = (label) => number('count', '개수 | Count', label, '개 | piece(s)', [1, 100]);
 
 const surface = (label) =>
   one('surface', '재질 | Surface', label, {
@@ -40,12 +40,12 @@ export default category(
     icon: 'hardware-chip-outline',
     place: 'site',
     priceUnit: 'total',
-    words: '교체, 달기, install, fitting',
+    words: '교체, 달기, install, fitting, 달아 주세요',
   },
   [
     service('aircon', '에어컨 설치·이전 | Air-conditioner installation', {
       words: `에어콘, 이전설치, 실외기, 투인원, 에어컨 철거, 에어컨 옮기기, 시스템 에어컨,
-        벽걸이 에어컨, 냉난방기, 앵글, aircon, AC installation`,
+        벽걸이 에어컨, 냉난방기, 앵글, aircon, AC installation, AC`,
       photo:
         '모델명 스티커, 실내기 달 벽, 실외기 자리를 찍어 주세요. | The model label, the indoor wall and the outdoor position.',
       costs: {
@@ -297,7 +297,7 @@ export default category(
           'windows',
           '창문 수 | Windows',
           '창문은 몇 곳인가요? | How many windows?',
-          '곳 | windows',
+          '곳 | window(s)',
           [1, 50],
         ).card(),
         supply.card(),
@@ -371,7 +371,7 @@ export default category(
           'units',
           '대수 | Units',
           '모두 몇 대인가요? | How many in all?',
-          '대 | units',
+          '대 | unit(s)',
           [1, 100],
         ).card(),
         buildingType.card(),

@@ -111,7 +111,7 @@ export default category(
     }),
     service('bathroom', '욕실 리모델링 | Bathroom remodelling', {
       words: `화장실 공사, 욕조 철거, 화장실 리모델링, 욕실 공사, 욕실 인테리어, 덧방,
-        샤워 부스, 욕조 교체, bathtub`,
+        샤워 부스, 욕조 교체, bathtub, 화장실 고치기`,
       photo: '욕실 네 면과 천장을 찍어 주세요. | All four walls and the ceiling.',
       costs: {
         removal,
@@ -126,7 +126,7 @@ export default category(
           'bathrooms',
           '욕실 | Bathrooms',
           '욕실 몇 곳을 고칠까요? | How many bathrooms?',
-          '곳 | bathrooms',
+          '곳 | bathroom(s)',
           [1, 5],
         ).card(),
         one('method', '공사 방식 | Method', '어디까지 고칠까요? | How far should it go?', {
@@ -333,7 +333,7 @@ export default category(
           'tiles',
           '타일 수 | Tiles',
           '깨지거나 들뜬 타일은 몇 장인가요? | How many tiles are damaged?',
-          '장 | tiles',
+          '장 | tile(s)',
           [1, 200],
         ).when('job', 'repair'),
         yesNo(
@@ -403,7 +403,7 @@ export default category(
           'spaces',
           '공간 수 | Rooms',
           '몇 개의 공간을 꾸밀까요? | How many rooms?',
-          '개 공간 | rooms',
+          '곳 | room(s)',
           [1, 15],
         ).card(),
         homeArea,

@@ -192,7 +192,8 @@ export default category(
     }),
     service('labour', '노무·산재 | Employment and work injury', {
       words: `노무사, 임금체불, 해고, 부당해고, 퇴직금, 월급을 못 받았어요, 직장 내 괴롭힘,
-        실업급여, 노동청, 취업규칙, 일하다 다쳤어요, unpaid wages, dismissal, labor`,
+        실업급여, 노동청, 취업규칙, 일하다 다쳤어요, unpaid wages, dismissal, labor,
+        잘렸어요, 회사에서 잘렸어요, 권고사직`,
       photo: noPhotos,
       costs: caseCosts,
       questions: [
@@ -248,7 +249,7 @@ export default category(
           'pages',
           '분량 | Pages',
           '문서는 몇 쪽인가요? | How many pages is it?',
-          '쪽 | pages',
+          '쪽 | page(s)',
           [1, 500],
         )
           .card()
@@ -286,7 +287,7 @@ export default category(
           'parties',
           '당사자 | Parties',
           '명의자나 임원은 몇 명인가요? | How many owners or directors?',
-          '명 | people',
+          '명 | person(s)',
           [1, 50],
         ),
         yesNo(
@@ -331,7 +332,7 @@ export default category(
           'count',
           '건수 | Filings',
           '몇 건인가요? | How many?',
-          '건 | filings',
+          '건 | filing(s)',
           [1, 50],
         ).card(),
         text(
@@ -345,7 +346,7 @@ export default category(
     service('visa', '비자·인허가 | Visas and permits', {
       priceUnit: 'total',
       words: `행정사, 체류, 영주권, 귀화, 결혼 비자, 취업 비자, 외국인 등록, 영업 허가,
-        영업 정지, 행정 심판, immigration, residency`,
+        영업 정지, 행정 심판, immigration, residency, 비자 연장, visa extension`,
       photo: '여권과 외국인등록증은 올리지 마세요. | Do not add a passport or residence card.',
       costs: {
         officialFees,
@@ -371,7 +372,7 @@ export default category(
           'applicants',
           '신청 인원 | Applicants',
           '몇 명이 신청하나요? | How many applicants?',
-          '명 | applicants',
+          '명 | applicant(s)',
           [1, 100],
         ).when('matter', 'visa', 'extension', 'residency'),
         yesNo(
@@ -405,9 +406,9 @@ export default category(
           'creditors',
           '채권자 | Creditors',
           '갚아야 할 곳은 몇 군데인가요? | How many creditors?',
-          '곳 채권자 | creditors',
+          '곳 | creditor(s)',
           [1, 100],
-        ).card(),
+        ),
         one('income', '소득 | Income', '꾸준한 소득이 있나요? | Do you have a steady income?', {
           salary: '급여 소득 | A salary',
           business: '사업 소득 | From a business',

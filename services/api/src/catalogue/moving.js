@@ -5,7 +5,6 @@ import {
   number,
   one,
   other,
-  region,
   service,
   text,
   unsure,
@@ -26,10 +25,11 @@ import {
 import {
   businessType,
   carrying,
+  destination,
   dropoffAccess,
   floorBand,
   homeArea,
-  homeKinds,
+  homeType,
   pickupAccess,
   workArea,
 } from './questions.js';
@@ -54,11 +54,7 @@ const endOfMove = (end, ko, en, floorLabel) => [
     .when(`${end}Floor`, ...UPSTAIRS),
 ];
 
-const movingTo = region(
-  'destination',
-  '도착지 | Destination',
-  '어느 지역으로 이사하세요? | Where are you moving to?',
-).card();
+const movingTo = destination.worded('어느 지역으로 이사하세요? | Where are you moving to?');
 
 const packing = one(
   'packing',
@@ -118,18 +114,13 @@ export default category(
       questions: [
         movingTo,
         packing,
-        one(
-          'homeType',
-          '집 형태 | Home',
-          '지금 집은 어떤 형태인가요? | What is your present home?',
-          homeKinds,
-        ),
-        homeArea.card(),
+        homeType.worded('지금 집은 어떤 형태인가요? | What is your present home?'),
+        homeArea.worded('지금 집은 몇 평인가요? | How big is your present home?').card(),
         number(
           'people',
           '가족 수 | People',
           '몇 명이 쓰던 짐인가요? | How many people’s belongings?',
-          '명 | people',
+          '명 | person(s)',
           [1, 10],
         ),
         volume.optional(),
@@ -197,7 +188,7 @@ export default category(
           'storageDays',
           '보관 기간 | Storage',
           '며칠 보관해야 하나요? | How many days of storage?',
-          '일 | days',
+          '일 | day(s)',
           [1, 365],
         ).when('keys', 'later'),
       ],
@@ -294,7 +285,7 @@ export default category(
           'storageDays',
           '보관 기간 | Storage',
           '며칠쯤 보관할까요? | About how many days of storage?',
-          '일 보관 | days stored',
+          '일 | day(s)',
           [1, 730],
         ).card(),
         one(
@@ -320,7 +311,7 @@ export default category(
     service('overseas', '해외 이사 | Overseas moving', {
       place: 'site',
       words: `국제이사, 귀국짐, 유학짐, 이민, 주재원, 해외 배송, 외국 이사, international move,
-        shipping abroad`,
+        shipping abroad, 미국, 캐나다, 호주, 유럽, 짐 보내기`,
       photo: '보낼 짐을 모아서 찍어 주세요. | Everything to be shipped.',
       costs: {
         wrapping,
@@ -420,7 +411,7 @@ export default category(
           'count',
           '개수 | Pieces',
           '모두 몇 점인가요? | How many pieces?',
-          '점 | pieces',
+          '점 | piece(s)',
           [1, 30],
         ).card(),
         one('distance', '이동 범위 | Distance', '어디까지 옮기나요? | How far do they go?', {

@@ -33,7 +33,7 @@ const reference = text(
   '참고할 만한 예시가 있나요? | Is there an example that you like?',
 ).optional();
 
-const pages = (label) => number('pages', '분량 | Pages', label, '쪽 | pages', [1, 2000]);
+const pages = (label) => number('pages', '분량 | Pages', label, '쪽 | page(s)', [1, 2000]);
 
 export default category(
   'outsourcing',
@@ -62,7 +62,7 @@ export default category(
           'business',
           '업종 | Business',
           '어떤 일을 하는 브랜드인가요? | What does the brand do?',
-        ),
+        ).card(),
         one('style', '형태 | Style', '어떤 로고를 원하세요? | What kind of logo?', {
           wordmark: '글자형 로고 | Wordmark',
           symbol: '심볼형 로고 | Symbol and name',
@@ -73,9 +73,9 @@ export default category(
           'concepts',
           '시안 | Concepts',
           '시안은 몇 개 받아 볼까요? | How many concepts?',
-          '개 시안 | concepts',
+          '개 | concept(s)',
           [1, 10],
-        ).card(),
+        ),
         many('extras', '추가 작업 | Extras', '함께 필요한 것이 있나요? | Anything to go with it?', {
           card: '명함 | Business card',
           sign: '간판 | Signage',
@@ -141,7 +141,7 @@ export default category(
           'products',
           '상품 수 | Products',
           '상품은 몇 개인가요? | How many products?',
-          '개 상품 | products',
+          '개 | product(s)',
           [1, 200],
         ).card(),
         one('length', '길이 | Length', '어느 정도 길이를 생각하세요? | How long should it be?', {
@@ -268,7 +268,7 @@ export default category(
           'videos',
           '편수 | Videos',
           '몇 편인가요? | How many videos?',
-          '편 | videos',
+          '편 | video(s)',
           [1, 200],
         ).card(),
         number(
@@ -329,7 +329,7 @@ export default category(
           'hours',
           '촬영 시간 | Hours',
           '몇 시간쯤 찍을까요? | About how many hours?',
-          '시간 | hours',
+          '시간 | hour(s)',
           [1, 24],
         )
           .decimal()
@@ -390,7 +390,7 @@ export default category(
           'hours',
           '통역 시간 | Hours',
           '통역은 몇 시간 필요하세요? | How many hours of interpreting?',
-          '시간 | hours',
+          '시간 | hour(s)',
           [1, 200],
         )
           .decimal()
@@ -429,7 +429,7 @@ export default category(
           'months',
           '기간 | Months',
           '몇 달 동안 맡기실래요? | For how many months?',
-          '개월 | months',
+          '개월 | month(s)',
           [1, 36],
         ).card(),
         number(

@@ -9,7 +9,7 @@ export const destination = region(
   '어느 지역으로 가나요? | Where is it going?',
 ).card();
 
-export const homeKinds = {
+const homeKinds = {
   apartment: '아파트 | Apartment',
   villa: '빌라 | Villa',
   officetel: '오피스텔·원룸 | Officetel or studio',
@@ -221,7 +221,7 @@ export const indoorUnits = number(
   'units',
   '실내기 | Indoor units',
   '실내기는 모두 몇 대인가요? | How many indoor units?',
-  '대 | units',
+  '대 | unit(s)',
   [1, 20],
 );
 

@@ -45,12 +45,13 @@ export default category(
     icon: 'build-outline',
     place: 'site',
     priceUnit: 'total',
-    words: '고장, 고치기, 고쳐, 망가졌어요, 수선, fix, broken',
+    words: '고장, 고치기, 고쳐, 망가졌어요, 수선, fix, broken, 안 돼요, 안 켜져요, 작동',
   },
   [
     service('leak', '누수 탐지·수리 | Leak detection and repair', {
       words: `물이 새요, 아랫집, 천장 얼룩, 물샘, 물이 샌다, 물이 떨어져요, 천장에서 물,
-        배관 터짐, 수도 요금, 윗집, 설비, plumber, plumbing, water leak, dripping`,
+        배관 터짐, 수도 요금, 윗집, 설비, plumber, plumbing, water leak, dripping,
+        수도꼭지에서 물이 새요`,
       photo:
         '젖은 곳을 멀리서 한 장, 가까이에서 한 장 찍어 주세요. | The wet patch, from afar and close up.',
       costs: {
@@ -87,7 +88,7 @@ export default category(
     service('drain', '하수구·변기 막힘 | Blocked drains and toilets', {
       words: `뚫기, 막혔어요, 역류, 물이 안 내려가요, 물이 안 빠져요, 변기 막혔어요,
         싱크대 막힘, 세면대 막힘, 화장실 막힘, 배수구, 하수도, 뚫어, 막힌, 하수구 냄새,
-        설비, clogged, plumber, plumbing, sink`,
+        설비, clogged, plumber, plumbing, sink, 싱크대가 막혔어요, 넘쳐요, flush`,
       photo: '막힌 곳과 아래 배관을 찍어 주세요. | The blocked fixture and the pipe below it.',
       costs: {
         travel,
@@ -185,7 +186,7 @@ export default category(
     }),
     service('aircon', '에어컨 수리 | Air-conditioner repair', {
       words: `가스 충전, 냉매, 안 시원해요, 에어콘, 에어컨 고장, 찬바람이 안 나와요,
-        에어컨 물 떨어짐, 에어컨 소음, 실외기 고장, aircon, AC repair, not cooling`,
+        에어컨 물 떨어짐, 에어컨 소음, 실외기 고장, aircon, AC repair, not cooling, AC`,
       photo:
         '모델명 스티커와 오류 화면, 실외기를 찍어 주세요. | The model label, any error shown and the outdoor unit.',
       costs: { travel, refrigerant: '냉매 충전 | Refrigerant', parts, height },
@@ -260,7 +261,7 @@ export default category(
           'count',
           '개수 | Count',
           '모두 몇 개인가요? | How many in all?',
-          '개 | pcs',
+          '개 | piece(s)',
           [1, 50],
         ).card(),
         text(
@@ -305,7 +306,7 @@ export default category(
     }),
     service('computer', '컴퓨터·휴대폰 수리 | Computer and phone repair', {
       words: `노트북, 핸드폰 액정, 데이터 복구, 아이폰, 갤럭시, 스마트폰, 맥북, 태블릿, 포맷,
-        부팅, 와이파이, 액정 깨짐, PC, laptop, iphone, cracked screen`,
+        부팅, 와이파이, 액정 깨짐, PC, laptop, iphone, cracked screen, wifi`,
       photo: '기기와 오류 화면을 찍어 주세요. | The device and any error shown.',
       costs: { diagnosis, parts, backup: '데이터 백업 | Data backup', travel, vat },
       questions: [
@@ -356,7 +357,7 @@ export default category(
           'spots',
           '작업할 곳 | Spots',
           '모두 몇 군데인가요? | How many spots?',
-          '곳 | spots',
+          '곳 | spot(s)',
           [1, 50],
         ).card(),
         yesNo(

@@ -39,7 +39,7 @@ const sessions = number(
   'sessions',
   '횟수 | Sessions',
   '몇 번쯤 만나고 싶으세요? | About how many sessions?',
-  '회 | sessions',
+  '회 | session(s)',
   [1, 50],
 );
 
@@ -364,7 +364,7 @@ export default category(
           'people',
           '인원 | People',
           '몇 명이 함께 받나요? | For how many people?',
-          '명 | people',
+          '명 | person(s)',
           [1, 30],
         ).card(),
         one('occasion', '목적 | Occasion', '준비하는 자리가 있나요? | Is it for an occasion?', {

@@ -37,7 +37,12 @@ const riders = (label) => yesNo('riding', '동승 | Riding along', label);
 export default category(
   'transport',
   '운송 | Transport',
-  { icon: 'bus-outline', place: 'route', priceUnit: 'total', words: '운반, 배송, 배달, delivery' },
+  {
+    icon: 'bus-outline',
+    place: 'route',
+    priceUnit: 'total',
+    words: '운반, 배송, 배달, delivery, 옮겨 주세요, 옮기기',
+  },
   [
     service('small-truck', '용달 | Small truck delivery', {
       words: `1톤, 다마스, 라보, 용달차, 트럭, 짐 옮기기, 짐 운반, 소형 화물, 포터, van,
@@ -129,7 +134,7 @@ export default category(
           'count',
           '개수 | Pieces',
           '모두 몇 점인가요? | How many pieces?',
-          '점 | pieces',
+          '점 | piece(s)',
           [1, 30],
         ).card(),
         carrying,
@@ -179,7 +184,7 @@ export default category(
     }),
     service('heavy', '피아노·중량물 운반 | Piano and heavy items', {
       words: `금고, 안마의자, 돌침대, 피아노 옮기기, 러닝머신, 런닝머신, 무거운 짐, 수족관,
-        safe, treadmill, massage chair`,
+        safe, treadmill, massage chair, 피아노 옮겨 주세요`,
       photo:
         '물건과 지나갈 문, 계단을 찍어 주세요. | The item, and the doors and stairs on its way.',
       costs: { stairs, ladderTruck, dismantling, tuning: '피아노 조율 | Piano tuning', insurance },
@@ -227,7 +232,7 @@ export default category(
           rolls: '밀면 굴러감 | It only rolls',
           stuck: '바퀴 안 굴러감 | It will not roll',
         }).card(),
-        number('units', '대수 | Bikes', '몇 대인가요? | How many?', '대 | bikes', [1, 10]),
+        number('units', '대수 | Bikes', '몇 대인가요? | How many?', '대 | bike(s)', [1, 10]),
         riders('차에 함께 타고 가시나요? | Will you ride along?').optional(),
       ],
     }),
@@ -253,7 +258,7 @@ export default category(
           'count',
           '마릿수 | Animals',
           '모두 몇 마리인가요? | How many?',
-          '마리 | animals',
+          '마리 | animal(s)',
           [1, 10],
         ).card(),
         riders('보호자도 함께 타나요? | Will the owner ride along?'),
@@ -278,7 +283,7 @@ export default category(
     service('bus', '전세버스 | Charter bus', {
       priceUnit: 'day',
       words: `관광버스, 대절, 하객 버스, 버스 대여, 미니버스, 통근 버스, 45인승, 단체 여행,
-        워크숍, coach hire, minibus`,
+        워크숍, coach hire, minibus, 결혼식 버스`,
       photo: '일정표가 있으면 올려 주세요. | The itinerary, if you have one.',
       costs: {
         tolls,
@@ -319,7 +324,7 @@ export default category(
           'stops',
           '경유지 | Stops',
           '중간에 들를 곳은 몇 군데인가요? | How many stops on the way?',
-          '곳 | stops',
+          '곳 | stop(s)',
           [0, 20],
         ).optional(),
       ],

@@ -86,7 +86,7 @@ export default category(
           'learners',
           '인원 | Learners',
           '몇 명이 함께 배우나요? | How many learn together?',
-          '명 | learners',
+          '명 | learner(s)',
           [1, 5],
         ).optional(),
         one('duration', '기간 | Duration', '얼마나 이어 갈 생각인가요? | For how long?', {
