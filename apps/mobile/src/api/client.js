@@ -5,6 +5,7 @@ import { API_URL } from './address';
 import { serverAnswered, serverSilent } from './connectivity';
 
 const TIMEOUT_MS = 10_000;
+const GATEWAY_STATUSES = [502, 503, 504];
 
 export const bearer = (token) => `Bearer ${token}`;
 
@@ -20,7 +21,8 @@ client.interceptors.request.use((config) => {
 function toRefusal(failure) {
   if (isCancel(failure)) return failure;
   const { response, config } = failure;
-  if (!response) {
+  // A proxy in front of the server answers for it when it is down.
+  if (!response || (GATEWAY_STATUSES.includes(response.status) && !response.data?.error)) {
     serverSilent();
     return new Refusal('unreachable');
   }

@@ -4,17 +4,14 @@ import axios from 'axios';
 import { watchNetwork } from '../device/network';
 import { API_URL } from './address';
 
-const PROBE_PAUSE_MS = 3000;
+const FIRST_PAUSE_MS = 1000;
+const LONGEST_PAUSE_MS = 8000;
 const PROBE_TIMEOUT_MS = 10_000;
 
 let hasNetwork = true;
+let pauseMs = FIRST_PAUSE_MS;
 let nextProbe;
-
-function probe() {
-  axios.get(`${API_URL}/health`, { timeout: PROBE_TIMEOUT_MS }).then(serverAnswered, () => {
-    if (!isOnline()) serverSilent();
-  });
-}
+let answers = 0;
 
 export const isOnline = () => onlineManager.isOnline();
 
@@ -22,6 +19,8 @@ export const isOnline = () => onlineManager.isOnline();
 export const onConnectivityChange = (listener) => onlineManager.subscribe(listener);
 
 export function serverAnswered() {
+  answers += 1;
+  pauseMs = FIRST_PAUSE_MS;
   clearTimeout(nextProbe);
   onlineManager.setOnline(hasNetwork);
 }
@@ -29,7 +28,21 @@ export function serverAnswered() {
 export function serverSilent() {
   clearTimeout(nextProbe);
   onlineManager.setOnline(false);
-  if (hasNetwork) nextProbe = setTimeout(probe, PROBE_PAUSE_MS);
+  if (hasNetwork) nextProbe = setTimeout(checkServer, pauseMs);
+}
+
+/** Finds out now whether the server answers. While it does not, the check repeats. */
+export async function checkServer() {
+  const answersBefore = answers;
+  try {
+    await axios.get(`${API_URL}/health`, { timeout: PROBE_TIMEOUT_MS });
+    serverAnswered();
+  } catch {
+    // A slow failure says nothing once a later call has got through.
+    if (answers !== answersBefore) return;
+    serverSilent();
+    pauseMs = Math.min(pauseMs * 2, LONGEST_PAUSE_MS);
+  }
 }
 
 export function watchConnectivity() {
@@ -37,7 +50,8 @@ export function watchConnectivity() {
   onlineManager.setEventListener(() => {});
   watchNetwork((isConnected) => {
     hasNetwork = isConnected;
+    pauseMs = FIRST_PAUSE_MS;
     if (!hasNetwork) serverSilent();
-    else if (!isOnline()) probe();
+    else if (!isOnline()) checkServer();
   });
 }

@@ -1,24 +1,45 @@
-import { session } from '../auth/session';
-import { accountStorage } from '../device/storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { signedInStorage } from '../auth/signedInStorage';
 import { STORED_KINDS } from '../hooks/keys';
 
-// Android reads at most 2 MB per stored value, and drafts and the outbox need their room too.
-const MAX_CHARACTERS = 700_000;
+// Android reads at most 2 MB per stored value, and a Korean character takes three bytes.
+export const MAX_CHARACTERS = 650_000;
+
+const MAX_PAGES = 5;
 
 // Raise this when a reply's shape changes: a cache of another version is refetched, not read.
 const CACHE_VERSION = '1';
 
-/** Keeps the account itself, then the most recently fetched queries that fit. */
+// The app cannot start without the first, and the others lead to everything else.
+const KEPT_FIRST = ['me', 'badges', 'myProProfile', 'threads', 'myRequests', 'jobs'];
+
+// What was last seen stays readable even if the refetch after it failed.
+const AS_LOADED = { status: 'success', error: null, fetchFailureReason: null };
+
+function rank({ queryKey: [kind] }) {
+  return KEPT_FIRST.includes(kind) ? KEPT_FIRST.indexOf(kind) : KEPT_FIRST.length;
+}
+
+const byWorth = (a, b) => rank(a) - rank(b) || b.state.dataUpdatedAt - a.state.dataUpdatedAt;
+
+const firstPages = (data) =>
+  data?.pages
+    ? { pages: data.pages.slice(0, MAX_PAGES), pageParams: data.pageParams.slice(0, MAX_PAGES) }
+    : data;
+
+const asStored = ({ state, ...query }) => ({
+  ...query,
+  state: { ...state, ...AS_LOADED, data: firstPages(state.data) },
+});
+
+/** Keeps the account and its main lists, then the most recently fetched queries that fit. */
 function trimmed({ clientState, ...stamp }) {
-  const priority = ({ queryKey, state }) =>
-    queryKey[0] === 'me' ? Number.MAX_SAFE_INTEGER : state.dataUpdatedAt;
   let room = MAX_CHARACTERS;
   const queries = clientState.queries
-    .map((query) => ({ ...query, state: { ...query.state, ...AS_LOADED } }))
-    .sort((a, b) => priority(b) - priority(a))
+    .map(asStored)
+    .sort(byWorth)
     .filter((query) => {
-      const size = JSON.stringify(query).length;
+      const size = JSON.stringify(query).length + 1;
       if (size > room) return false;
       room -= size;
       return true;
@@ -26,22 +47,14 @@ function trimmed({ clientState, ...stamp }) {
   return { ...stamp, clientState: { queries, mutations: [] } };
 }
 
-// What was last seen stays readable even if the refetch after it failed.
-const AS_LOADED = { status: 'success', error: null, fetchFailureReason: null };
-
 /** TanStack's `persistOptions` for one account. */
 export function storedCacheOf(userId) {
-  const storage = accountStorage(userId);
+  const storage = signedInStorage(userId);
   const persister = createAsyncStoragePersister({
     key: 'cache',
     serialize: trimmed,
     deserialize: (cache) => cache,
-    storage: {
-      getItem: storage.get,
-      removeItem: storage.remove,
-      // Writes are throttled, so one can come due after sign-out has cleared the device.
-      setItem: (name, cache) => session.current()?.userId === userId && storage.set(name, cache),
-    },
+    storage: { getItem: storage.get, setItem: storage.set, removeItem: storage.remove },
   });
   return {
     persister,

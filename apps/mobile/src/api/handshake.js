@@ -1,0 +1,3 @@
+import { bearer } from './client';
+
+export const handshakeWith = (token) => ({ extraHeaders: { Authorization: bearer(token) } });

@@ -1,0 +1,2 @@
+// A browser cannot set a header on a WebSocket.
+export const handshakeWith = (token) => ({ auth: { token } });
