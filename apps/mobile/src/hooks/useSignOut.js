@@ -1,6 +1,8 @@
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { session } from '../auth/session';
+import { dismissAllAlerts } from '../device/alerts';
+import { keptPhotos } from '../device/keptPhotos';
 import { accountStorage } from '../device/storage';
 import { deleteMe } from '../services/account.service';
 import { revokeToken } from '../services/auth.service';
@@ -13,7 +15,12 @@ async function hasUnsentWork(userId) {
 
 async function leaveNothingOf(userId) {
   await session.end(userId);
-  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  await Promise.all([
+    keptPhotos(userId).clear(),
+    dismissAllAlerts(),
+    Image.clearMemoryCache(),
+    Image.clearDiskCache(),
+  ]);
 }
 
 /** Returns a function that asks, then signs out and clears the account from the device. */

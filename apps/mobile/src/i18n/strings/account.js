@@ -7,7 +7,7 @@ export default {
   },
   account: {
     title: ['내 정보', 'My details'],
-    edit: ['내 정보 수정', 'Edit my details'],
+    edit: ['{{name}}, 내 정보 수정', '{{name}}, edit my details'],
     photo: ['프로필 사진', 'Profile photo'],
     name: ['이름', 'Name'],
     nameHint: [
@@ -40,8 +40,8 @@ export default {
       'Alerts are off on this device. Tap to turn them on.',
     ],
     alertsRefused: [
-      '기기나 브라우저 설정에서 일손의 알림을 허용해 주세요.',
-      'Allow alerts from Ilson in your device or browser settings.',
+      '브라우저 알림이 꺼져 있어요. 사이트 설정에서 허용할 수 있어요.',
+      'Browser alerts are off. You can allow them in the site settings.',
     ],
     language: ['언어', 'Language'],
     languageName: ['한국어', 'English'],

@@ -1,9 +1,44 @@
-import { Screen, Text } from '../../components';
+import { accountInput, LIMITS } from '@ilson/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Body, Footer, FormField, Header, Screen, SubmitButton } from '../../components';
+import FormPhotoField from '../../components/PhotoField/FormPhotoField';
+import { useMe, useUpdateMe } from '../../hooks/useAccount';
+import { useScreenForm } from '../../hooks/useScreenForm';
 
 export default function AccountEditScreen() {
+  const { t } = useTranslation();
+  const [isUploading, setIsUploading] = useState(false);
+  const { displayName, photoKey } = useMe();
+  const form = useScreenForm({
+    schema: accountInput,
+    defaultValues: { displayName, photoKey },
+    onSubmit: useUpdateMe().mutateAsync,
+    doneMessage: t('account.saved'),
+  });
+
   return (
-    <Screen>
-      <Text>AccountEdit</Text>
+    <Screen header={<Header title={t('account.title')} />}>
+      <Body>
+        <FormPhotoField
+          form={form}
+          name="photoKey"
+          shape="avatar"
+          label={t('account.photo')}
+          onBusyChange={setIsUploading}
+        />
+        <FormField
+          form={form}
+          name="displayName"
+          label={t('account.name')}
+          hint={t('account.nameHint')}
+          limits={LIMITS.displayName}
+          autoComplete="name"
+        />
+      </Body>
+      <Footer>
+        <SubmitButton form={form} disabled={isUploading} label={t('common.save')} />
+      </Footer>
     </Screen>
   );
 }

@@ -1,9 +1,36 @@
-import { Screen, Text } from '../../components';
+import { canEditReview } from '@ilson/domain';
+import { useTranslation } from 'react-i18next';
+import { Body, Header, Loaded, Notice, Screen, Unavailable } from '../../components';
+import ReviewCard from '../../components/ReviewCard/ReviewCard';
+import { useMe } from '../../hooks/useAccount';
+import { useNow } from '../../hooks/useNow';
+import { useRequest } from '../../hooks/useRequest';
+import ReviewForm from './ReviewForm';
 
-export default function ReviewWriteScreen() {
+function Review({ request }) {
+  const { t } = useTranslation();
+  const me = useMe();
+  const now = useNow();
+  const { customerId, status, review } = request;
+
+  if (customerId !== me.id) return <Unavailable code="forbidden" />;
+  if (status !== 'completed') return <Unavailable code={`request_${status}`} />;
+  if (!review || canEditReview(review, now)) return <ReviewForm request={request} />;
   return (
-    <Screen>
-      <Text>ReviewWrite</Text>
+    <Body>
+      <Notice message={t('refusal.review_locked')} />
+      <ReviewCard review={review} />
+    </Body>
+  );
+}
+
+export default function ReviewWriteScreen({ route }) {
+  const { t } = useTranslation();
+  const query = useRequest(route.params.requestId);
+  const title = query.data?.review ? t('review.editTitle') : t('review.title');
+  return (
+    <Screen header={<Header title={title} />}>
+      <Loaded query={query}>{(request) => <Review request={request} />}</Loaded>
     </Screen>
   );
 }

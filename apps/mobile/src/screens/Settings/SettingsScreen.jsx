@@ -1,9 +1,51 @@
-import { Screen, Text } from '../../components';
+import { useTranslation } from 'react-i18next';
+import { Body, ListRow, Screen, TabHeader } from '../../components';
+import { useMe } from '../../hooks/useAccount';
+import { useDeleteAccount, useSignOut } from '../../hooks/useSignOut';
+import AlertToggles from './AlertToggles';
+import Group from './Group';
+import Identity from './Identity';
+import LanguageRow from './LanguageRow';
+import ProLinks from './ProLinks';
 
-export default function SettingsScreen() {
+export default function SettingsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const me = useMe();
+  const signOut = useSignOut();
+  const deleteAccount = useDeleteAccount();
+  const open = (screen) => () => navigation.navigate(screen);
+
   return (
-    <Screen>
-      <Text>Settings</Text>
+    <Screen header={<TabHeader title={t('tabs.Settings')} />}>
+      <Body>
+        <Identity />
+        {me.isAdmin && (
+          <Group title={t('role.operator')}>
+            <ListRow icon="key-outline" label={t('operator.title')} onPress={open('Operator')} />
+          </Group>
+        )}
+        {me.modes.includes('pro') && <ProLinks />}
+        <AlertToggles />
+        <Group title={t('settings.assistance')}>
+          <ListRow icon="help-circle-outline" label={t('help.title')} onPress={open('Help')} />
+          <ListRow icon="mail-outline" label={t('support.title')} onPress={open('Support')} />
+          <ListRow
+            icon="information-circle-outline"
+            label={t('about.title')}
+            onPress={open('About')}
+          />
+        </Group>
+        <Group title={t('settings.account')}>
+          <LanguageRow />
+          <ListRow icon="log-out-outline" label={t('signOut.action')} onPress={signOut} />
+          <ListRow
+            icon="trash-outline"
+            color="danger"
+            label={t('deletion.action')}
+            onPress={deleteAccount}
+          />
+        </Group>
+      </Body>
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, DemoMark, Icon, Logo, Row, Stack, Text } from '../../components';
-import { chooseLanguage, LANGUAGES } from '../../i18n';
+import { useOtherLanguage } from '../../hooks/useOtherLanguage';
 import { layout } from '../../theme';
 import styles from './SignIn.styles';
 
@@ -12,8 +12,8 @@ const STEPS = [
 ];
 
 export function Masthead() {
-  const { t, i18n } = useTranslation();
-  const other = LANGUAGES.find((language) => language !== i18n.language);
+  const { t } = useTranslation();
+  const other = useOtherLanguage();
   return (
     <Row style={styles.masthead}>
       <Logo size={32} />
@@ -25,8 +25,8 @@ export function Masthead() {
         small
         variant="quiet"
         icon="globe-outline"
-        label={t('settings.languageName', { lng: other })}
-        onPress={() => chooseLanguage(other)}
+        label={other.name}
+        onPress={other.choose}
       />
     </Row>
   );

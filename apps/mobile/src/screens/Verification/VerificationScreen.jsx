@@ -1,9 +1,45 @@
-import { Screen, Text } from '../../components';
+import { useTranslation } from 'react-i18next';
+import { Body, Card, EmptyState, Header, Loaded, Screen } from '../../components';
+import CertificateFacts from '../../components/CertificateFacts/CertificateFacts';
+import { useEnterMode, useMe } from '../../hooks/useAccount';
+import { useMyVerification } from '../../hooks/useVerification';
+import StatusNotice from './StatusNotice';
+import VerificationForm from './VerificationForm';
 
-export default function VerificationScreen() {
+function Submission({ verification }) {
+  if (!verification || verification.status === 'rejected') {
+    return <VerificationForm rejected={verification} />;
+  }
   return (
-    <Screen>
-      <Text>Verification</Text>
+    <Body>
+      <StatusNotice verification={verification} />
+      <Card>
+        <CertificateFacts verification={verification} />
+      </Card>
+    </Body>
+  );
+}
+
+export default function VerificationScreen({ navigation }) {
+  const { t } = useTranslation();
+  const query = useMyVerification();
+  const hasProfile = useMe().modes.includes('pro');
+  useEnterMode('pro');
+
+  return (
+    <Screen header={<Header title={t('verification.title')} />}>
+      {hasProfile ? (
+        <Loaded query={query}>
+          {(verification) => <Submission verification={verification} />}
+        </Loaded>
+      ) : (
+        <EmptyState
+          icon="construct-outline"
+          title={t('refusal.profile_required')}
+          actionLabel={t('onboarding.startPro')}
+          onAction={() => navigation.replace('ProProfileEdit')}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,9 @@
+import { useTranslation } from 'react-i18next';
+import { chooseLanguage, LANGUAGES } from '../i18n';
+
+/** The language not in use, named in itself so that whoever needs it can find it. */
+export function useOtherLanguage() {
+  const { t, i18n } = useTranslation();
+  const other = LANGUAGES.find((language) => language !== i18n.language);
+  return { name: t('settings.languageName', { lng: other }), choose: () => chooseLanguage(other) };
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { Button, Notice, Row } from '../../components';
+import { useMe } from '../../hooks/useAccount';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useDecide } from '../../hooks/useOperator';
+import { useConfirm, useToast } from '../../hooks/useOverlays';
+import styles from './Operator.styles';
+
+/** A card's buttons, unless its case is about the operator who is looking at it. */
+export function Decisions({ aboutUserId, children }) {
+  const { t } = useTranslation();
+  if (useMe().id === aboutUserId) return <Notice tone="neutral" message={t('operator.ownCase')} />;
+  return <Row wrap>{children}</Row>;
+}
+
+export function ActionButton(props) {
+  return (
+    <Button small variant="outline" disabled={!useIsOnline()} style={styles.action} {...props} />
+  );
+}
+
+/** Asks, then applies `decision` to the queue's item `id`. */
+export function DecisionButton({ decision, id, ...props }) {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const decide = useDecide();
+  const label = t(`operator.${decision}.label`);
+
+  async function ask() {
+    const isDone = await confirm({
+      title: t(`operator.${decision}.title`),
+      message: t(`operator.${decision}.message`),
+      confirmLabel: label,
+      destructive: decision === 'suspend',
+      action: () => decide({ decision, id }),
+    });
+    if (isDone) toast({ message: t('operator.done') });
+  }
+
+  return <ActionButton label={label} onPress={ask} {...props} />;
+}

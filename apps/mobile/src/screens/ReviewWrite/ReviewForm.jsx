@@ -1,0 +1,53 @@
+import { LIMITS, reviewInput } from '@ilson/domain';
+import { useTranslation } from 'react-i18next';
+import { Avatar, Body, Footer, FormField, Stack, SubmitButton, Text } from '../../components';
+import { useCatalogue } from '../../hooks/useCatalogue';
+import { useFormat } from '../../hooks/useFormat';
+import { useSaveReview } from '../../hooks/useReviews';
+import { useScreenForm } from '../../hooks/useScreenForm';
+import styles from './ReviewWrite.styles';
+import StarPicker from './StarPicker';
+
+export default function ReviewForm({ request }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { review, acceptances, subcategoryId } = request;
+  const { pro } = acceptances.find(({ status }) => status === 'hired');
+  const service = format.categoryName(useCatalogue().find(subcategoryId));
+  const form = useScreenForm({
+    schema: reviewInput,
+    defaultValues: { stars: review?.stars ?? null, text: review?.text ?? '' },
+    onSubmit: useSaveReview(request),
+    doneMessage: t('review.saved'),
+  });
+
+  return (
+    <>
+      <Body>
+        <Stack gap="sm" style={styles.centred}>
+          <Avatar person={pro} size={64} />
+          <Text centered variant="detail" color="soft">
+            {format.personName(pro)} · {service}
+          </Text>
+          <Text centered variant="title">
+            {t('review.question')}
+          </Text>
+          <StarPicker form={form} />
+        </Stack>
+        <FormField
+          multiline
+          counted
+          form={form}
+          name="text"
+          label={t('review.text')}
+          placeholder={t('review.placeholder')}
+          hint={t('review.editable')}
+          limits={LIMITS.review}
+        />
+      </Body>
+      <Footer>
+        <SubmitButton form={form} label={review ? t('common.save') : t('review.submit')} />
+      </Footer>
+    </>
+  );
+}

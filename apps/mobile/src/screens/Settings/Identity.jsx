@@ -1,0 +1,48 @@
+import { formatPhone } from '@ilson/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar, Button, Card, Icon, Row, Text, Touchable } from '../../components';
+import { useMe, useSwitchMode } from '../../hooks/useAccount';
+import { layout } from '../../theme';
+
+/** Who is signed in, and the way to their other mode. */
+export default function Identity() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const me = useMe();
+  const switchMode = useSwitchMode();
+  const otherMode = me.lastMode === 'pro' ? 'customer' : 'pro';
+  const hasOtherMode = me.modes.includes(otherMode);
+
+  return (
+    <Card>
+      <Touchable
+        aria-label={t('account.edit', { name: me.displayName })}
+        onPress={() => navigation.navigate('AccountEdit')}
+      >
+        <Row gap="md">
+          <Avatar person={me} size={56} />
+          <View style={layout.fill}>
+            <Text variant="section" numberOfLines={2}>
+              {me.displayName}
+            </Text>
+            <Text variant="detail" color="muted">
+              {formatPhone(me.phone)}
+            </Text>
+          </View>
+          <Icon name="chevron-forward" size={18} color="muted" />
+        </Row>
+      </Touchable>
+      <Button
+        small
+        variant="tinted"
+        icon={hasOtherMode ? 'swap-horizontal' : 'construct-outline'}
+        label={hasOtherMode ? t(`settings.switchTo.${otherMode}`) : t('settings.becomePro')}
+        onPress={() =>
+          hasOtherMode ? switchMode(otherMode) : navigation.navigate('ProProfileEdit')
+        }
+      />
+    </Card>
+  );
+}

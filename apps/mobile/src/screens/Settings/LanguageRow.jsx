@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { ListRow, Text } from '../../components';
+import { useOtherLanguage } from '../../hooks/useOtherLanguage';
+
+export default function LanguageRow() {
+  const { t } = useTranslation();
+  const other = useOtherLanguage();
+  return (
+    <ListRow
+      icon="globe-outline"
+      label={t('settings.language')}
+      hint={t('settings.languageName')}
+      onPress={other.choose}
+    >
+      <Text variant="label" color="primaryDark">
+        {other.name}
+      </Text>
+    </ListRow>
+  );
+}

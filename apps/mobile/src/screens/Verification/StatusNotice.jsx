@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components';
+import { VERIFICATION_TONES } from '../../components/VerificationPill/VerificationPill';
+
+export default function StatusNotice({ verification }) {
+  const { t } = useTranslation();
+  const { status = 'none', rejectReason } = verification ?? {};
+  return (
+    <Notice
+      tone={VERIFICATION_TONES[status]}
+      icon={status === 'pending' ? 'time' : undefined}
+      title={t(`verification.status.${status}`)}
+      message={t(`verification.explanation.${status}`, { reason: rejectReason })}
+    />
+  );
+}
