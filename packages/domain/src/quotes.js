@@ -1,3 +1,5 @@
+import { statusAt } from './lifecycle.js';
+
 const byPrice = (a, b) => (a.priceKrw ?? Infinity) - (b.priceKrw ?? Infinity) || 0;
 const byRating = (a, b) =>
   (b.pro.ratingAvg ?? 0) - (a.pro.ratingAvg ?? 0) || b.pro.reviewCount - a.pro.reviewCount;
@@ -23,3 +25,12 @@ export const includesProblems = (includes, { costItems }) =>
   includes.every((key) => costItems.some((item) => item.key === key))
     ? {}
     : { includes: 'unknown_option' };
+
+const HIRED_OUTCOMES = { in_progress: 'hired', completed: 'completed', cancelled: 'job_cancelled' };
+
+/** One word for how a quote stands: `waiting`, what became of its job, or its `endReason`. */
+export function quoteOutcome(quote, request, now) {
+  if (quote.status === 'hired') return HIRED_OUTCOMES[request.status];
+  if (quote.status !== 'active') return quote.endReason;
+  return statusAt(request, now) === 'expired' ? 'expired' : 'waiting';
+}

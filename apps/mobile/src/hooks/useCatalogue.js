@@ -27,6 +27,16 @@ function indexed(items) {
       items,
       find: (id) => byId.get(id),
       childrenOf: (parentId) => items.filter((category) => category.parentId === parentId),
+      grouped: (ids) =>
+        items
+          .filter(({ parentId }) => parentId === null)
+          .map((category) => ({
+            category,
+            subcategories: items.filter(
+              ({ id, parentId }) => parentId === category.id && ids.includes(id),
+            ),
+          }))
+          .filter(({ subcategories }) => subcategories.length > 0),
       iconOf: (id) => byId.get(byId.get(id)?.parentId ?? id)?.icon ?? 'apps-outline',
     });
   }
@@ -37,5 +47,8 @@ const catalogueQuery = { queryKey: keys.catalogue(), queryFn: fetchAndKeep, sele
 
 export const useCatalogueQuery = () => useQuery(catalogueQuery);
 
-/** `{items, find(id), childrenOf(id | null), iconOf(id)}`, always there behind sign-in. */
+/**
+ * `{items, find(id), childrenOf(id | null), iconOf(id), grouped(ids)}`, always there behind sign-in.
+ * `grouped` sorts subcategory ids into `[{category, subcategories}]`.
+ */
 export const useCatalogue = () => useQuery({ ...catalogueQuery, refetchOnMount: false }).data;

@@ -46,16 +46,12 @@ export function useDealActions({ request, quote, pro }) {
   });
 
   function termsOfHire() {
-    const itemsWhere = (isIncluded) =>
-      subcategory.costItems
-        .filter(({ key }) => quote.includes.includes(key) === isIncluded)
-        .map(({ label }) => format.label(label))
-        .join(', ');
+    const { included, excluded } = format.costItems(subcategory.costItems, quote.includes);
     return [
       { label: t('deal.terms.service'), value: format.categoryName(subcategory) },
       { label: t('deal.terms.schedule'), value: format.schedule(request) },
-      { label: t('deal.terms.included'), value: itemsWhere(true) },
-      { label: t('deal.terms.excluded'), value: itemsWhere(false) },
+      { label: t('deal.terms.included'), value: included },
+      { label: t('deal.terms.excluded'), value: excluded },
       {
         label: t('deal.terms.price'),
         value: format.price(quote.priceKrw, subcategory.priceUnit),

@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
+import { newId } from '../device/ids';
 import { accept, revise } from '../services/quotes.service';
 import { keysTouchedByRequest } from './keys';
+import { useDropFromFeed } from './useFeed';
 import { useRefresh } from './useRefresh';
 
 const fingerprint = ({ note, priceKrw, includes }) =>
@@ -11,7 +12,8 @@ const fingerprint = ({ note, priceKrw, includes }) =>
 /** Returns `send({note, priceKrw, includes})`, which accepts the request, or revises `quote`. */
 export function useSendQuote(request, quote) {
   const refresh = useRefresh();
-  const [clientId] = useState(randomUUID);
+  const dropFromFeed = useDropFromFeed();
+  const [clientId] = useState(newId);
   return useMutation({
     async mutationFn(terms) {
       if (quote) return revise(quote.id, terms);
@@ -19,6 +21,7 @@ export function useSendQuote(request, quote) {
       const sent = await accept(request.id, { clientId, ...terms });
       return fingerprint(sent) === fingerprint(terms) ? sent : revise(sent.id, terms);
     },
+    onSuccess: () => dropFromFeed(request.id),
     onSettled: () => void refresh(...keysTouchedByRequest(request.id)),
   }).mutateAsync;
 }

@@ -29,6 +29,17 @@ function koreanWon(amount) {
   return spoken.join(' ') + (amount % 1e4 ? '원' : ' 원');
 }
 
+/** For a narrow column, still exact: 355000 → "35.5만", 355500 → "355,500". */
+function briefKoreanWon(amount) {
+  if (amount < 1e4 || amount % 1000) return grouped(amount);
+  return amount >= 1e8 ? koreanWon(amount).replace(/ ?원$/, '') : `${grouped(amount / 1e4)}만`;
+}
+
+function briefEnglishWon(amount) {
+  if (amount >= 1e6 && amount % 1e4 === 0) return `${grouped(amount / 1e6)}m`;
+  return amount % 1000 ? grouped(amount) : `${grouped(amount / 1000)}k`;
+}
+
 function formattersFor(language) {
   const t = i18n.getFixedT(language);
   const locale = language === 'ko' ? ko : enUS;
@@ -63,6 +74,7 @@ function formattersFor(language) {
   return {
     label,
     won,
+    briefWon: language === 'ko' ? briefKoreanWon : briefEnglishWon,
     day,
     /** The answer to one of a subcategory's questions. */
     answer,
@@ -80,6 +92,15 @@ function formattersFor(language) {
     /** A quote's price with its subcategory's unit. */
     price: (priceKrw, priceUnit = 'total') =>
       priceKrw === null ? t('price.open') : t(`price.${priceUnit}`, { amount: won(priceKrw) }),
+    /** The names of the cost items that a quote `includes`, and of those it leaves out. */
+    costItems(items, includes) {
+      const names = (isIncluded) =>
+        items
+          .filter(({ key }) => includes.includes(key) === isIncluded)
+          .map((item) => label(item.label))
+          .join(', ');
+      return { included: names(true), excluded: names(false) };
+    },
     schedule({ scheduleType, dateFrom, dateTo, timeSlot }) {
       const isOneDay = scheduleType === 'date' || dateFrom === dateTo;
       const days =

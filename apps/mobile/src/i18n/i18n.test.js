@@ -44,6 +44,26 @@ test('prices read as Koreans say them', () => {
   expect(formatters.en.price(40_000, 'hour')).toBe('₩40,000 an hour');
 });
 
+test('a price made brief for the comparison is never rounded', () => {
+  const amounts = [9000, 355_000, 355_500, 1_250_000, 1_255_000, 120_000_000];
+  expect(amounts.map(formatters.ko.briefWon)).toEqual([
+    '9,000',
+    '35.5만',
+    '355,500',
+    '125만',
+    '125.5만',
+    '1억 2,000만',
+  ]);
+  expect(amounts.map(formatters.en.briefWon)).toEqual([
+    '9k',
+    '355k',
+    '355,500',
+    '1.25m',
+    '1,255k',
+    '120m',
+  ]);
+});
+
 test("days and times are Seoul's", () => {
   expect(formatters.ko.dateTime('2020-02-29T15:30:00Z')).toBe('2020년 3월 1일 (일) 오전 12:30');
 });

@@ -1,9 +1,54 @@
-import { Screen, Text } from '../../components';
+import { useTranslation } from 'react-i18next';
+import { Button, Header, IconButton, Loaded, PagedList, Screen, Text } from '../../components';
+import ReviewCard from '../../components/ReviewCard/ReviewCard';
+import { useMe } from '../../hooks/useAccount';
+import { useProProfile } from '../../hooks/useProProfile';
+import { useProReviews } from '../../hooks/useReviews';
+import Introduction from './Introduction';
 
-export default function ProProfileScreen() {
+const renderReview = ({ item }) => <ReviewCard review={item} />;
+
+export default function ProProfileScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { userId } = route.params;
+  const isOwn = useMe().id === userId;
+  const profile = useProProfile(userId);
+  const reviews = useProReviews(userId);
+
+  const action = isOwn ? (
+    <Button
+      small
+      variant="plain"
+      label={t('common.edit')}
+      onPress={() => navigation.navigate('ProProfileEdit')}
+    />
+  ) : (
+    <IconButton
+      icon="flag-outline"
+      color="soft"
+      label={t('proProfile.report')}
+      onPress={() => navigation.navigate('Report', { targetType: 'user', targetId: userId })}
+    />
+  );
+
+  const noReviews = (
+    <Loaded query={reviews}>{() => <Text color="muted">{t('proProfile.noReviews')}</Text>}</Loaded>
+  );
+
   return (
-    <Screen>
-      <Text>ProProfile</Text>
+    <Screen header={<Header title={t('proProfile.title')}>{profile.data && action}</Header>}>
+      <Loaded query={profile}>
+        {(pro) => (
+          <PagedList
+            // The profile shows even while its reviews cannot; `noReviews` then says why.
+            query={{ ...reviews, data: reviews.data ?? { items: [] } }}
+            header={<Introduction pro={pro} />}
+            renderItem={renderReview}
+            empty={noReviews}
+            onRefresh={() => Promise.all([profile.refetch(), reviews.refetch()])}
+          />
+        )}
+      </Loaded>
     </Screen>
   );
 }

@@ -1,9 +1,15 @@
-import { Screen, Text } from '../../components';
+import { useTranslation } from 'react-i18next';
+import { Header, Loaded, Screen } from '../../components';
+import { useMyProProfile } from '../../hooks/useProProfile';
+import ProfileForm from './ProfileForm';
 
 export default function ProProfileEditScreen() {
+  const { t } = useTranslation();
+  const query = useMyProProfile();
+  const title = t(query.data === null ? 'proProfileEdit.create' : 'proProfileEdit.edit');
   return (
-    <Screen>
-      <Text>ProProfileEdit</Text>
+    <Screen header={<Header title={title} />}>
+      <Loaded query={query}>{(profile) => <ProfileForm profile={profile} />}</Loaded>
     </Screen>
   );
 }

@@ -1,9 +1,58 @@
-import { Screen, Text } from '../../components';
+import { isFinalRefusal } from '@ilson/domain';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Body, Header, IconButton, Loaded, Screen } from '../../components';
+import { useEnterMode, useMe } from '../../hooks/useAccount';
+import { useDropFromFeed } from '../../hooks/useFeed';
+import { useListedRequest, useRequest } from '../../hooks/useRequest';
+import CustomerView from './CustomerView';
+import ProView from './ProView';
+import Summary from './Summary';
 
-export default function RequestDetailScreen() {
+const VIEWS = { customer: CustomerView, pro: ProView };
+
+export default function RequestDetailScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { requestId } = route.params;
+  const me = useMe();
+  const query = useRequest(requestId);
+  const listed = useListedRequest(requestId);
+  const dropFromFeed = useDropFromFeed();
+  const isRefused = isFinalRefusal(query.error?.code);
+  const known = query.data ?? (isRefused ? undefined : listed);
+  const role = known && (known.customerId === me.id ? 'customer' : 'pro');
+  const RoleView = VIEWS[role];
+  useEnterMode(role);
+
+  useEffect(() => {
+    if (isRefused) dropFromFeed(requestId);
+  }, [dropFromFeed, isRefused, requestId]);
+
   return (
-    <Screen>
-      <Text>RequestDetail</Text>
+    <Screen
+      header={
+        <Header title={t('requestDetail.title')}>
+          {role === 'pro' && (
+            <IconButton
+              icon="flag-outline"
+              color="soft"
+              label={t('requestDetail.report')}
+              onPress={() =>
+                navigation.navigate('Report', { targetType: 'request', targetId: requestId })
+              }
+            />
+          )}
+        </Header>
+      }
+    >
+      {query.data ? (
+        <RoleView key={requestId} request={query.data} />
+      ) : (
+        <Body>
+          {known && <Summary request={known} />}
+          <Loaded query={query} />
+        </Body>
+      )}
     </Screen>
   );
 }

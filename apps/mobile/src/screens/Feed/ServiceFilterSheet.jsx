@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { Body, Chip, ChoiceCard, Field, Loaded, Row, Sheet } from '../../components';
+import { useCatalogue } from '../../hooks/useCatalogue';
+import { useFormat } from '../../hooks/useFormat';
+import { useMyProProfile } from '../../hooks/useProProfile';
+
+/** Offers only what the pro does: each of their categories whole, or one service of it. */
+export default function ServiceFilterSheet({ value, onChoose, onClose }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const catalogue = useCatalogue();
+  const profile = useMyProProfile();
+  const choice = (id) => ({ selected: value === id, onPress: () => onChoose(id) });
+
+  return (
+    <Sheet title={t('feed.filter.service')} onClose={onClose}>
+      <Body>
+        <ChoiceCard label={t('feed.filter.allServices')} {...choice(undefined)} />
+        <Loaded query={profile}>
+          {({ subcategoryIds }) =>
+            catalogue.grouped(subcategoryIds).map(({ category, subcategories }) => (
+              <Field key={category.id} label={format.categoryName(category)}>
+                <Row wrap>
+                  {subcategories.length > 1 && (
+                    <Chip
+                      label={t('services.whole', { category: format.categoryName(category) })}
+                      {...choice(category.id)}
+                    />
+                  )}
+                  {subcategories.map((service) => (
+                    <Chip
+                      key={service.id}
+                      label={format.categoryName(service)}
+                      {...choice(service.id)}
+                    />
+                  ))}
+                </Row>
+              </Field>
+            ))
+          }
+        </Loaded>
+      </Body>
+    </Sheet>
+  );
+}

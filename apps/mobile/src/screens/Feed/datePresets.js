@@ -1,0 +1,18 @@
+import { shiftDay } from '@ilson/domain';
+
+const SUNDAY = 0;
+
+/** The usual spans to filter by, as `{dateFrom, dateTo}`, counted from a Seoul day. */
+export function datePresets(today) {
+  const span = (first, last) => ({
+    dateFrom: shiftDay(today, first),
+    dateTo: shiftDay(today, last),
+  });
+  const weekday = new Date(today).getUTCDay();
+  return {
+    today: span(0, 0),
+    tomorrow: span(1, 1),
+    weekend: weekday === SUNDAY ? span(0, 0) : span(6 - weekday, 7 - weekday),
+    week: span(0, 6),
+  };
+}

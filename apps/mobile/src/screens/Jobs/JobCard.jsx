@@ -1,0 +1,67 @@
+import { quoteOutcome } from '@ilson/domain';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, Fact, Row, Stack, Text, Touchable } from '../../components';
+import QuoteStatus from '../../components/QuoteStatus/QuoteStatus';
+import ReviewCard from '../../components/ReviewCard/ReviewCard';
+import { useCatalogue } from '../../hooks/useCatalogue';
+import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
+import { layout } from '../../theme';
+import styles from './Jobs.styles';
+
+/** `job` is one of the pro's quotes, with its `request`, `customer` and `review`. */
+function JobCard({ job }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const now = useNow();
+  const { request, customer, review, threadId } = job;
+  const subcategory = useCatalogue().find(request.subcategoryId);
+  const isWaiting = quoteOutcome(job, request, now) === 'waiting';
+
+  return (
+    <Stack role="article" gap="sm">
+      <Card>
+        <Touchable onPress={() => navigation.navigate('RequestDetail', { requestId: request.id })}>
+          <Stack gap="sm">
+            <Row spread wrap>
+              <QuoteStatus quote={job} request={request} />
+              <Text variant="meta" color="muted">
+                {isWaiting
+                  ? format.timeLeft(request.expiresAt, now)
+                  : format.ago(request.closedAt ?? job.updatedAt, now)}
+              </Text>
+            </Row>
+            <Text variant="section">{format.categoryName(subcategory)}</Text>
+            <Stack gap="xs">
+              <Fact icon="person-outline">{format.personName(customer)}</Fact>
+              <Fact icon="location-outline">{format.place(request)}</Fact>
+              <Fact icon="calendar-outline">{format.schedule(request)}</Fact>
+            </Stack>
+          </Stack>
+        </Touchable>
+        <Row>
+          <Text variant="strong" style={layout.fill}>
+            {format.price(job.priceKrw, subcategory?.priceUnit)}
+          </Text>
+          <Button
+            small
+            variant="tinted"
+            icon="chatbubble-outline"
+            label={t('quotes.chat')}
+            onPress={() => navigation.navigate('ChatRoom', { threadId })}
+          />
+        </Row>
+      </Card>
+      {review && (
+        <Stack style={styles.review}>
+          <ReviewCard review={review} />
+        </Stack>
+      )}
+    </Stack>
+  );
+}
+
+export default memo(JobCard);

@@ -1,0 +1,32 @@
+import { quoteOutcome } from '@ilson/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Card, ListRow, Section } from '../../components';
+import { useCatalogue } from '../../hooks/useCatalogue';
+import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
+import styles from './RequestDetail.styles';
+
+/** The quotes that ended without a hire. Their chats stay readable. */
+export default function EndedQuotes({ request, quotes }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const now = useNow();
+  const { priceUnit } = useCatalogue().find(request.subcategoryId);
+  return (
+    <Section title={t('quotes.ended')}>
+      <Card style={styles.rows}>
+        {quotes.map((quote) => (
+          <ListRow
+            key={quote.id}
+            icon="chatbubble-outline"
+            label={format.personName(quote.pro)}
+            hint={`${format.price(quote.priceKrw, priceUnit)} · ${t(`quoteOutcome.${quoteOutcome(quote, request, now)}`)}`}
+            onPress={() => navigation.navigate('ChatRoom', { threadId: quote.threadId })}
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+}

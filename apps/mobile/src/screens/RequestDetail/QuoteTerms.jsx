@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { Pill, Row, Stack, Text } from '../../components';
+import { useCatalogue } from '../../hooks/useCatalogue';
+import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
+import { layout } from '../../theme';
+import styles from './RequestDetail.styles';
+
+/** A quote's price, what that includes, and its note: the same for the customer and its pro. */
+export default function QuoteTerms({ request, quote, isLowest }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+  const { priceUnit, costItems } = useCatalogue().find(request.subcategoryId);
+  const { included, excluded } = format.costItems(costItems, quote.includes);
+  const wasRevised = quote.status === 'active' && quote.revision > 1;
+
+  return (
+    <>
+      <Stack gap="xs">
+        <Row wrap>
+          <Text variant={quote.priceKrw === null ? 'section' : 'title'}>
+            {format.price(quote.priceKrw, priceUnit)}
+          </Text>
+          {isLowest && <Pill tone="info" label={t('quotes.lowest')} />}
+          {wasRevised && (
+            <Text variant="meta" color="muted">
+              {t('quotes.revised', { when: format.ago(quote.updatedAt, now) })}
+            </Text>
+          )}
+        </Row>
+        {Object.entries({ included, excluded }).map(
+          ([kind, items]) =>
+            items !== '' && (
+              <Row key={kind} style={styles.fromTop}>
+                <Text
+                  variant="label"
+                  color={kind === 'included' ? 'primaryDark' : 'muted'}
+                  style={styles.termName}
+                >
+                  {t(`deal.terms.${kind}`)}
+                </Text>
+                <Text
+                  variant="detail"
+                  color={kind === 'included' ? 'text' : 'muted'}
+                  style={layout.fill}
+                >
+                  {items}
+                </Text>
+              </Row>
+            ),
+        )}
+      </Stack>
+      <Text variant="detail" color={quote.note === null ? 'muted' : 'text'} style={styles.note}>
+        {quote.note ?? t('quotes.noteHidden')}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { HOUR_MS, statusAt, toMs } from '@ilson/domain';
+import { useTranslation } from 'react-i18next';
+import { Fact, Notice, Row, Stack, StatusPill, Text } from '../../components';
+import { useCatalogue } from '../../hooks/useCatalogue';
+import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
+
+const ENDING_SOON_MS = 24 * HOUR_MS;
+
+/** What the request is and how it stands. A list's card holds all that this needs. */
+export default function Summary({ request }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+  const subcategory = useCatalogue().find(request.subcategoryId);
+  const isOpen = statusAt(request, now) === 'open';
+  const endsSoon = toMs(request.expiresAt) - now < ENDING_SOON_MS;
+
+  return (
+    <Stack gap="sm">
+      <Row spread wrap>
+        <StatusPill request={request} />
+        {isOpen && (
+          <Fact icon="time-outline" color={endsSoon ? 'danger' : 'soft'}>
+            {format.timeLeft(request.expiresAt, now)}
+          </Fact>
+        )}
+      </Row>
+      <Stack gap="xs">
+        <Text role="heading" aria-level={2} variant="title">
+          {format.categoryName(subcategory)}
+        </Text>
+        <Text variant="detail" color="soft">
+          {`${format.place(request)} · ${format.schedule(request)}`}
+        </Text>
+      </Stack>
+      {request.hidden && isOpen && (
+        <Notice tone="danger" message={t('requestDetail.underReview')} />
+      )}
+    </Stack>
+  );
+}
