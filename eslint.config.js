@@ -65,6 +65,6 @@ export default defineConfig([
   layer(api('routers'), [folders('models', 'database'), '^kysely$']),
   layer(api('services'), [folders('routers'), '^(kysely|fastify|socket\\.io)$']),
   layer(api('models'), [folders('routers', 'services', 'gateways')]),
-  layer(api('database', 'gateways', 'catalogue'), [folders('routers', 'services')]),
+  layer(api('database', 'gateways', 'catalogue', 'views'), [folders('routers', 'services')]),
   layer(['packages/domain/**'], ['^node:', '/(apps|services)/', REACT]),
 ]);

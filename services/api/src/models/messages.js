@@ -1,0 +1,75 @@
+import { sql } from 'kysely';
+import { inserter, query, queryOne, rowLimit, updater } from '../database/statement.js';
+
+export const MESSAGE_COLUMNS = [
+  'id',
+  'threadId',
+  'seq',
+  'senderId',
+  'clientId',
+  'type',
+  'body',
+  'imageKey',
+  'event',
+  'params',
+  'sentAt',
+  'readAt',
+  'hidden',
+];
+
+export const insertMessage = inserter('messages');
+
+export const updateMessage = updater('messages');
+
+export const findMessage = queryOne((db, $) =>
+  db.selectFrom('messages').selectAll().where('id', '=', $.id),
+);
+
+export const findSentMessage = queryOne((db, $) =>
+  db
+    .selectFrom('messages')
+    .select(['id', 'clientId', 'seq', 'sentAt'])
+    .where('senderId', '=', $.senderId)
+    .where('clientId', '=', $.clientId),
+);
+
+const listFrom = (comparison, direction) =>
+  query((db, $) =>
+    db
+      .selectFrom('messages')
+      .selectAll()
+      .where('threadId', '=', $.threadId)
+      .where('seq', comparison, $.seq)
+      .orderBy('seq', direction)
+      .limit(rowLimit),
+  );
+
+export const listMessagesAfter = listFrom('>', 'asc');
+export const listMessagesBefore = listFrom('<', 'desc');
+
+export const countUnreadAfter = queryOne((db, $) =>
+  db
+    .selectFrom('messages')
+    .select(sql`count(*)`.as('count'))
+    .where('threadId', '=', $.threadId)
+    .where('seq', '>', $.seq)
+    .where(sql`not hidden and coalesce(sender_id, '') != ${$.readerId}`),
+);
+
+export const stampRead = query((db, $) =>
+  db
+    .updateTable('messages')
+    .set({ readAt: $.now })
+    .where('threadId', '=', $.threadId)
+    .where('seq', '>', $.after)
+    .where('seq', '<=', $.upTo)
+    .where('senderId', '!=', $.readerId),
+);
+
+export const findHiddenQuoteMessage = queryOne((db, $) =>
+  db
+    .selectFrom('messages')
+    .select('id')
+    .where('threadId', '=', $.threadId)
+    .where(sql`hidden and event in ('quote_sent', 'quote_revised')`),
+);
