@@ -1,0 +1,123 @@
+import { MODES, Refusal } from '@ilson/domain';
+import {
+  findSentMessage,
+  listMessagesAfter,
+  listMessagesBefore,
+  stampRead,
+} from '../models/messages.js';
+import { markRead, messageNotificationId } from '../models/notifications.js';
+import {
+  findMembers,
+  findThread,
+  listThreads,
+  lockThread,
+  updateThread,
+} from '../models/threads.js';
+import { acknowledgementView, closedReasonAt, messageView, threadView } from '../views/chat.js';
+import { iso } from '../views/instants.js';
+import { attachPhotos } from './attachments.js';
+import {
+  appendMessage,
+  countUnread,
+  membersOf,
+  nameOn,
+  otherSide,
+  sideOf,
+} from './conversation.js';
+import { boundsOf, DEFAULT_PAGE_SIZE, pageOf } from './paging.js';
+import { found, refuseSuspended } from './transactions.js';
+
+const BEYOND_EVERY_SEQ = 2 ** 31 - 1;
+
+/** The user's side of a thread. To an outsider, the thread does not exist. */
+const memberSide = (thread, user) => found(sideOf(found(thread), user.id));
+
+const newestFirst = (a, b) => (a.lastMessageId < b.lastMessageId ? 1 : -1);
+
+async function deliver(tx, sender, { threadId, ...content }) {
+  const thread = await lockThread(tx, { id: threadId });
+  const side = memberSide(thread, sender);
+  if (closedReasonAt(thread, tx.now)) throw new Refusal('thread_closed');
+  const message = await appendMessage(tx, thread, { ...content, senderId: sender.id });
+  if (message.imageKey) {
+    await attachPhotos(tx, {
+      keys: [message.imageKey],
+      uploaderId: sender.id,
+      kind: 'message',
+      subjectId: message.id,
+      field: 'imageKey',
+    });
+  }
+  const mode = otherSide(side);
+  await tx.notify(thread[`${mode}Id`], {
+    type: 'message',
+    subjectId: threadId,
+    mode,
+    actorId: sender.id,
+    actorName: nameOn(side, sender),
+    subcategoryId: thread.subcategoryId,
+  });
+  return message;
+}
+
+export function createChatService({ database, clock, transact, actEvenIfSuspended }) {
+  return {
+    listThreads: (user, { mode, ...paging }) =>
+      database.read(async (tx) => {
+        const bounds = boundsOf(paging);
+        const rows = [];
+        for (const side of mode ? [mode] : MODES) {
+          rows.push(...(await listThreads[side](tx, { userId: user.id, ...bounds })));
+        }
+        const now = clock.now();
+        const view = (thread) => threadView(thread, user.id, now);
+        return pageOf(rows.sort(newestFirst), bounds, view, (thread) => thread.lastMessageId);
+      }),
+
+    async getThread(user, id) {
+      const thread = await findThread(database, { id });
+      memberSide(thread, user);
+      return threadView(thread, user.id, clock.now());
+    },
+
+    listMessages: (user, threadId, { after, before, limit = DEFAULT_PAGE_SIZE }) =>
+      database.read(async (tx) => {
+        const isForward = after !== undefined;
+        if (isForward && before !== undefined) throw new Refusal('invalid', { field: 'before' });
+        const members = await findMembers(tx, { id: threadId });
+        memberSide(members, user);
+        const list = isForward ? listMessagesAfter : listMessagesBefore;
+        const seq = after ?? before ?? BEYOND_EVERY_SEQ;
+        const rows = await list(tx, { threadId, seq, limit: limit + 1 });
+        const items = rows.slice(0, limit).map((message) => messageView(message, members));
+        return { items: isForward ? items : items.reverse(), hasMore: rows.length > limit };
+      }),
+
+    /** Resolves to the acknowledgement. A repeat gets the first one, whatever has happened since. */
+    send: (user, input) =>
+      actEvenIfSuspended(user, async (tx, actor) => {
+        const sent = await findSentMessage(tx, { senderId: actor.id, clientId: input.clientId });
+        if (sent) return acknowledgementView(sent);
+        refuseSuspended(actor);
+        return acknowledgementView(await deliver(tx, actor, input));
+      }),
+
+    /** Moves the user's read marker forward, never back and never past the last message. */
+    markRead: (user, { threadId, upTo: wanted }) =>
+      transact(async (tx) => {
+        const thread = await lockThread(tx, { id: threadId });
+        const side = memberSide(thread, user);
+        const after = thread[`${side}ReadSeq`];
+        const upTo = Math.min(wanted, thread.lastSeq);
+        if (upTo <= after) return;
+        const unread = await countUnread(tx, thread, side, upTo);
+        await updateThread(tx, thread, { [`${side}ReadSeq`]: upTo, [`${side}Unread`]: unread });
+        await stampRead(tx, { threadId, after, upTo, readerId: user.id, now: tx.now });
+        if (unread === 0) {
+          await markRead(tx, { userId: user.id, ids: [messageNotificationId(threadId, side)] });
+        }
+        const marker = { threadId, userId: user.id, upTo, readAt: iso(tx.now) };
+        tx.tell(membersOf(thread), 'message.read', marker);
+      }),
+  };
+}

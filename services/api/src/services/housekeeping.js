@@ -1,0 +1,41 @@
+// Records what time has brought about. Reads and writes go by the clock without waiting for this,
+// and each step checks again under its lock, so any number of processes may run it at once.
+import { listDueRequests } from '../models/requests.js';
+import { EXPIRED_ROW_SWEEPS } from '../models/signIn.js';
+import { listDueThreads } from '../models/threads.js';
+import { endThread } from './conversation.js';
+import { lockDealUpToDate } from './lifecycle.js';
+
+const BATCH_SIZE = 20;
+
+export function createHousekeeping({ database, clock, transact }, media) {
+  let isStopped = false;
+
+  const settleEach = (listDue, settle) => async (limit) => {
+    const due = await listDue(database, { now: clock.now(), limit });
+    await Promise.all(due.map(({ id }) => transact((tx) => settle(tx, id))));
+    return due.length;
+  };
+
+  /** Each settles up to `limit` things, and resolves to how many it found. */
+  const chores = [
+    settleEach(listDueRequests, lockDealUpToDate),
+    settleEach(listDueThreads, (tx, id) => endThread(tx, id, 'time_passed')),
+    media.discardDue,
+  ];
+
+  return {
+    async run() {
+      for (const chore of chores) {
+        let hasMore = true;
+        while (hasMore && !isStopped) hasMore = (await chore(BATCH_SIZE)) === BATCH_SIZE;
+      }
+      for (const sweep of EXPIRED_ROW_SWEEPS) await transact((tx) => sweep(tx, { now: tx.now }));
+    },
+
+    /** Makes a run that is under way end after its current batch. */
+    stop() {
+      isStopped = true;
+    },
+  };
+}

@@ -1,0 +1,70 @@
+import { Refusal } from '@ilson/domain';
+import { newId } from '../models/ids.js';
+import { findMessage } from '../models/messages.js';
+import {
+  deletePhoto,
+  findPhoto,
+  insertPhoto,
+  listDuePhotos,
+  listUses,
+  markDiscarded,
+} from '../models/photos.js';
+import { findMembers } from '../models/threads.js';
+import { UNUSED_PHOTO_LIFE_MS } from './attachments.js';
+import { sideOf } from './conversation.js';
+import { findDeal, whyUnreadable } from './requestAccess.js';
+import { isOperator } from './standing.js';
+
+/** Who may read a photo, for each kind of thing that it can be attached to. */
+const MAY_READ = {
+  profile: () => true,
+  certificate: ({ user, subjectId }) => user.id === subjectId || isOperator(user),
+  report: ({ user }) => isOperator(user),
+  request: async ({ tx, user, subjectId, now }) =>
+    isOperator(user) || !(await whyUnreadable(tx, await findDeal(tx, subjectId), user.id, now)),
+  async message({ tx, user, subjectId }) {
+    const { hidden, threadId } = await findMessage(tx, { id: subjectId });
+    return !hidden && sideOf(await findMembers(tx, { id: threadId }), user.id) !== undefined;
+  },
+};
+
+async function mayRead(tx, user, key, now) {
+  const uses = await listUses(tx, { key });
+  for (const { kind, subjectId } of uses) {
+    if (await MAY_READ[kind]({ tx, user, subjectId, now })) return true;
+  }
+  return uses.length === 0 && (await findPhoto(tx, { key }))?.uploaderId === user.id;
+}
+
+export function createMediaService({ database, clock, act, transact, photoStore }) {
+  return {
+    async upload(user, buffer) {
+      // The row comes first, so that the sweep knows of every file, whatever happens in between.
+      const key = await act(user, async (tx) => {
+        const discardAt = tx.now + UNUSED_PHOTO_LIFE_MS;
+        const photo = { key: newId(tx.now), uploaderId: user.id, discardAt };
+        await insertPhoto(tx, photo);
+        return photo.key;
+      });
+      const { width, height } = await photoStore.save(key, buffer);
+      return { key, width, height };
+    },
+
+    async read(user, key, size) {
+      const isReadable = await database.read((tx) => mayRead(tx, user, key, clock.now()));
+      if (!isReadable) throw new Refusal('not_found');
+      return photoStore.read(key, size);
+    },
+
+    /** Deletes up to `limit` photos that have gone unused, and resolves to how many were due. */
+    async discardDue(limit) {
+      const due = await listDuePhotos(database, { now: clock.now(), limit });
+      for (const { key } of due) {
+        if (!(await transact((tx) => markDiscarded(tx, { key, now: tx.now })))) continue;
+        await photoStore.remove(key);
+        await transact((tx) => deletePhoto(tx, { key }));
+      }
+      return due.length;
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import { Refusal } from '@ilson/domain';
+import { listInquiries } from '../models/inquiries.js';
+import { listSuspendedUsers, lockUser, removeSuspendedNumber } from '../models/users.js';
+import { inquiryView, standingView } from '../views/trust.js';
+import { boundsOf, pageOf } from './paging.js';
+import { changeStatus, refuseOwnCase } from './standing.js';
+import { found, refuseSuspended } from './transactions.js';
+
+export function createOperatorService({ database, transact, keyedHash }) {
+  return {
+    /** The gate to everything that an operator does, here and with verifications and reports. */
+    admit(user) {
+      if (!user.isAdmin) throw new Refusal('operator_only');
+      refuseSuspended(user);
+    },
+
+    async listSuspended(paging) {
+      const bounds = boundsOf(paging);
+      return pageOf(await listSuspendedUsers(database, bounds), bounds, standingView);
+    },
+
+    /** Open requests return to the feeds. Withdrawn quotes and hidden content stay as they are. */
+    reinstate: (operator, id) =>
+      transact(async (tx) => {
+        refuseOwnCase(operator, id);
+        const user = found(await lockUser(tx, { id }));
+        found(user.status !== 'deleted');
+        if (user.status === 'active') return standingView(user);
+        await removeSuspendedNumber(tx, { phoneHash: keyedHash(user.phone) });
+        return standingView(await changeStatus(tx, user, { status: 'active' }));
+      }),
+
+    async listInquiries(paging) {
+      const bounds = boundsOf(paging);
+      const rows = await listInquiries(database, bounds);
+      return pageOf(rows, bounds, (inquiry) => inquiryView(inquiry, inquiry.user));
+    },
+  };
+}

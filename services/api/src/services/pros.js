@@ -1,0 +1,61 @@
+import { findRegion, matchesPro, ONLINE, Refusal, regionPath } from '@ilson/domain';
+import { categoryById } from '../catalogue/index.js';
+import {
+  findProfile,
+  findTrade,
+  insertProfile,
+  sumCoverage,
+  updateProfile,
+} from '../models/pros.js';
+import { proProfileView } from '../views/people.js';
+import { channelsOf, proChannels } from './channels.js';
+import { changeStanding, isAvailable } from './standing.js';
+import { found } from './transactions.js';
+
+const NEWCOMER = { verification: 'none', starSum: 0, reviewCount: 0, completedCount: 0 };
+
+function refuseUnknownSubcategories(ids, field) {
+  const areKnown = ids.every((id) => categoryById.get(id)?.parentId);
+  if (!areKnown) throw new Refusal('unknown_subcategory', { field });
+}
+
+export function createProService({ database, act }) {
+  return {
+    get: async (userId) => proProfileView(found(await findProfile(database, { userId }))),
+
+    saveProfile: (user, { businessName, intro, subcategoryIds, regionCodes, yearsExperience }) =>
+      act(user, async (tx, { id: userId }) => {
+        refuseUnknownSubcategories(subcategoryIds, 'subcategoryIds');
+        const content = { businessName, intro, subcategoryIds, regionCodes, yearsExperience };
+        const exists = await findTrade(tx, { userId });
+        await changeStanding(tx, userId, () =>
+          exists
+            ? updateProfile(tx, { userId }, content)
+            : insertProfile(tx, { userId, ...content, ...NEWCOMER }),
+        );
+        tx.publish('profileChanged', { userId, channels: proChannels(content) });
+        return proProfileView(await findProfile(tx, { userId }));
+      }),
+
+    /** How many verified professionals, the user aside, would see such a request. */
+    async countMatching(user, request) {
+      const { subcategoryId, regionCode } = request;
+      refuseUnknownSubcategories([subcategoryId], 'subcategoryId');
+      if (regionCode !== ONLINE && !findRegion(regionCode)) {
+        throw new Refusal('unknown_region', { field: 'regionCode' });
+      }
+      const channels = channelsOf([subcategoryId], regionPath(regionCode));
+      return database.read(async (tx) => {
+        const { count } = await sumCoverage(tx, { channels });
+        const own = await findProfile(tx, { userId: user.id });
+        return { count: isAvailable(own) && matchesPro(request, own) ? count - 1 : count };
+      });
+    },
+
+    /** The channels on which this user hears of new requests. */
+    async channelsFollowedBy(user) {
+      const trade = await findTrade(database, { userId: user.id });
+      return trade ? proChannels(trade) : [];
+    },
+  };
+}

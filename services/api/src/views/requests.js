@@ -1,0 +1,111 @@
+import { LIFECYCLE, statusAt } from '@ilson/domain';
+import { categoryById } from '../catalogue/index.js';
+import { iso } from './instants.js';
+import { personView, proCardView } from './people.js';
+import { reviewView } from './trust.js';
+
+export const requestSummaryView = (request, now) => ({
+  id: request.id,
+  customerId: request.customerId,
+  subcategoryId: request.subcategoryId,
+  regionCode: request.regionCode,
+  scheduleType: request.scheduleType,
+  dateFrom: request.dateFrom,
+  dateTo: request.dateTo,
+  timeSlot: request.timeSlot,
+  status: statusAt(request, now),
+  hiredProId: request.hiredProId,
+  acceptCount: request.acceptCount,
+  expiresAt: iso(request.expiresAt),
+  hidden: request.hidden,
+});
+
+export function requestCardView(request, now) {
+  const summary = requestSummaryView(request, now);
+  return Object.assign(summary, {
+    conditions: request.conditions,
+    description: request.description,
+    photoKeys: request.photoKeys,
+    createdAt: iso(request.createdAt),
+    hiredAt: iso(request.hiredAt),
+    closedAt: iso(summary.status === 'expired' ? request.expiresAt : request.closedAt),
+  });
+}
+
+function keyAnswers({ subcategoryId, conditions }) {
+  const answers = {};
+  for (const { key, onCard } of categoryById.get(subcategoryId).conditionSchema) {
+    if ((onCard || key === 'destination') && key in conditions) answers[key] = conditions[key];
+  }
+  return answers;
+}
+
+/** Whatever is in a feed is open and visible, so those columns are not even read. */
+export const feedCardView = (request) => ({
+  id: request.id,
+  customerId: request.customerId,
+  subcategoryId: request.subcategoryId,
+  regionCode: request.regionCode,
+  scheduleType: request.scheduleType,
+  dateFrom: request.dateFrom,
+  dateTo: request.dateTo,
+  timeSlot: request.timeSlot,
+  status: 'open',
+  hiredProId: null,
+  acceptCount: request.acceptCount,
+  expiresAt: iso(request.expiresAt),
+  hidden: false,
+  conditions: keyAnswers(request),
+  description: request.description,
+  photoKeys: request.photoKeys.slice(0, 1),
+  photoCount: request.photoKeys.length,
+  createdAt: iso(request.createdAt),
+  hiredAt: null,
+  closedAt: null,
+});
+
+export function quoteView(quote, request, now) {
+  const hasLapsed = quote.status === 'active' && statusAt(request, now) === 'expired';
+  const lapse = LIFECYCLE.expire.otherQuotes;
+  return {
+    id: quote.id,
+    requestId: quote.requestId,
+    proId: quote.proId,
+    note: quote.noteHidden ? null : quote.note,
+    priceKrw: quote.priceKrw,
+    includes: quote.includes,
+    revision: quote.revision,
+    status: hasLapsed ? lapse.to : quote.status,
+    endReason: hasLapsed ? lapse.endReason : quote.endReason,
+    threadId: quote.threadId,
+    createdAt: iso(quote.createdAt),
+    updatedAt: iso(quote.updatedAt),
+  };
+}
+
+/** A review's author always sees it; the reviewed pro, unless it is hidden. */
+function reviewFor(viewerId, review, customer) {
+  const maySee = review?.customerId === viewerId || (review?.proId === viewerId && !review.hidden);
+  return maySee ? reviewView(review, customer) : null;
+}
+
+/** The customer sees every quote, a professional only their own. */
+export function requestDetailView({ request, quotes, review = null }, viewerId, now) {
+  const shown =
+    request.customerId === viewerId ? quotes : quotes.filter((quote) => quote.proId === viewerId);
+  return Object.assign(requestCardView(request, now), {
+    customer: personView(request.customer),
+    acceptances: shown.map((quote) =>
+      Object.assign(quoteView(quote, request, now), { pro: proCardView(quote.pro) }),
+    ),
+    review: reviewFor(viewerId, review, request.customer),
+    firstQuoteAt: iso(quotes[0]?.createdAt ?? null),
+  });
+}
+
+export const jobView = (job, now) =>
+  Object.assign(quoteView(job, job.request, now), {
+    request: requestCardView(job.request, now),
+    customer: personView(job.customer),
+    review: reviewFor(job.proId, job.review, job.customer),
+  });
