@@ -1,0 +1,91 @@
+import { rejectionInput } from '@ilson/domain';
+import * as z from 'zod';
+import { RESOLUTIONS } from '../services/reports.js';
+import {
+  Inquiry,
+  pageOf,
+  PendingVerification,
+  Report,
+  ReportedTarget,
+  Standing,
+  Verification,
+} from './replies.js';
+import { pageQuery, route } from './route.js';
+
+export async function operatorRoutes(app) {
+  const { operators, reports, verifications } = app.services;
+
+  app.addHook('onRequest', async ({ user }) => operators.admit(user));
+
+  route(
+    app,
+    'GET /operator/verifications',
+    {
+      summary: 'The pending ones, oldest first',
+      query: pageQuery,
+      reply: pageOf(PendingVerification),
+    },
+    ({ query }) => verifications.listPending(query),
+  );
+
+  route(
+    app,
+    'POST /operator/verifications/:id/approve',
+    { summary: 'Approve a business registration', reply: Verification },
+    ({ user, params }) => verifications.approve(user, params.id),
+  );
+
+  route(
+    app,
+    'POST /operator/verifications/:id/reject',
+    { summary: 'Reject a business registration', body: rejectionInput, reply: Verification },
+    ({ user, params, body }) => verifications.reject(user, params.id, body),
+  );
+
+  route(
+    app,
+    'GET /operator/reports',
+    {
+      summary: 'Open reports by target, oldest first',
+      query: pageQuery,
+      reply: pageOf(ReportedTarget),
+    },
+    ({ query }) => reports.listOpen(query),
+  );
+
+  route(
+    app,
+    'POST /operator/reports/:id/resolve',
+    {
+      summary: 'Settle every open report on the same target',
+      body: z.object({ action: z.enum(RESOLUTIONS) }),
+      reply: Report,
+    },
+    ({ user, params, body }) => reports.resolve(user, params.id, body),
+  );
+
+  route(
+    app,
+    'GET /operator/users',
+    {
+      summary: 'Suspended users',
+      query: pageQuery.extend({ status: z.enum(['suspended']).optional() }),
+      reply: pageOf(Standing),
+    },
+    ({ query }) => operators.listSuspended(query),
+  );
+
+  route(
+    app,
+    'POST /operator/users/:id/reinstate',
+    { summary: 'Lift a suspension', reply: Standing },
+    ({ user, params }) => operators.reinstate(user, params.id),
+  );
+
+  route(
+    app,
+    'GET /operator/inquiries',
+    { summary: 'Support inquiries, newest first', query: pageQuery, reply: pageOf(Inquiry) },
+    ({ query }) => operators.listInquiries(query),
+  );
+}

@@ -1,0 +1,52 @@
+import { JOB_TABS, quoteChangeInput, quoteInput } from '@ilson/domain';
+import * as z from 'zod';
+import { Acceptance, Job, tabbedPageOf } from './replies.js';
+import { pageQuery, route } from './route.js';
+
+export async function quoteRoutes(app) {
+  const { jobs, quotes } = app.services;
+
+  route(
+    app,
+    'POST /requests/:id/acceptances',
+    {
+      summary: 'Accept a request with a quote',
+      body: quoteInput,
+      reply: Acceptance,
+      created: true,
+    },
+    ({ user, params, body }) => quotes.accept(user, params.id, body),
+  );
+
+  route(
+    app,
+    'PATCH /acceptances/:id',
+    { summary: 'Revise your quote', body: quoteChangeInput, reply: Acceptance },
+    ({ user, params, body }) => quotes.revise(user, params.id, body),
+  );
+
+  route(
+    app,
+    'POST /acceptances/:id/withdraw',
+    { summary: 'Withdraw your quote, for good', reply: Acceptance },
+    ({ user, params }) => quotes.withdraw(user, params.id),
+  );
+
+  route(
+    app,
+    'POST /acceptances/:id/decline',
+    { summary: 'Decline a quote on your request', reply: Acceptance },
+    ({ user, params }) => quotes.decline(user, params.id),
+  );
+
+  route(
+    app,
+    'GET /jobs',
+    {
+      summary: 'Your quotes and jobs',
+      query: pageQuery.extend({ tab: z.enum(JOB_TABS).optional() }),
+      reply: tabbedPageOf(Job, JOB_TABS),
+    },
+    ({ user, query }) => jobs.list(user, query),
+  );
+}

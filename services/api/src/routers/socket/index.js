@@ -1,0 +1,97 @@
+import { Server } from 'socket.io';
+import { toRefusal } from '../errors.js';
+import { isLocalRequest } from '../localOnly.js';
+import { bearerToken } from '../security.js';
+import { createChatEvents } from './chatEvents.js';
+import { createDelivery, seat } from './rooms.js';
+
+const MAX_FRAME_BYTES = 64 * 1024;
+const MAX_QUEUED_PACKETS = 1000;
+
+const tokenOf = ({ handshake }) => bearerToken(handshake.headers) ?? handshake.auth.token;
+
+/** Cuts a connection with no goodbye. The app reconnects by itself, and catches up. */
+const cut = (connection) => connection.transport.socket.terminate();
+
+function dropWhenStalled(connection) {
+  connection.on('packetCreate', () => {
+    if (connection.writeBuffer.length > MAX_QUEUED_PACKETS) cut(connection);
+  });
+}
+
+/**
+ * Serves the socket on the app's HTTP server.
+ * @param joinCluster when several processes share a database, what passes events between them
+ * @returns `{dropExpired, hangUp, leaveCluster}`
+ */
+export async function serveSocket(app, { settings, clock, joinCluster }) {
+  const { auth, pros, events } = app.services;
+  const io = new Server(app.server, {
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: MAX_FRAME_BYTES,
+    allowRequest: ({ headers }, done) =>
+      done('local_only', !settings.localOnly || isLocalRequest(headers)),
+  });
+  const deliver = createDelivery(io);
+  const answerChatEvents = createChatEvents(app, clock);
+  const cutAll = () => Object.values(io.engine.clients).forEach(cut);
+  const cluster = await joinCluster?.(io, { onEvents: deliver, onGap: cutAll, log: app.log });
+
+  async function identify(socket) {
+    const { id, tokenHash, sessionExpiresAt } = await auth.authenticate(tokenOf(socket));
+    socket.data.user = { id, tokenHash, sessionExpiresAt };
+    return pros.channelsFollowedBy(socket.data.user);
+  }
+
+  /** A sign-out or a new profile during the handshake found this socket in no room yet. */
+  async function checkAgain(socket) {
+    try {
+      const channels = await identify(socket);
+      if (socket.connected) seat(socket, channels);
+    } catch (error) {
+      if (toRefusal(error, app.log).code === 'signed_out') socket.disconnect(true);
+      else cut(socket.conn);
+    }
+  }
+
+  io.use((socket, next) =>
+    identify(socket).then(
+      (channels) => {
+        socket.data.channels = channels;
+        next();
+      },
+      (error) => next(new Error(toRefusal(error, app.log).code)),
+    ),
+  );
+
+  io.engine.on('connection', dropWhenStalled);
+
+  io.on('connection', (socket) => {
+    seat(socket, socket.data.channels);
+    delete socket.data.channels;
+    answerChatEvents(socket);
+    checkAgain(socket);
+  });
+
+  events.on('committed', (committed) => {
+    deliver(committed);
+    cluster?.share(committed);
+  });
+
+  return {
+    dropExpired() {
+      for (const socket of io.sockets.sockets.values()) {
+        if (socket.data.user.sessionExpiresAt <= clock.now()) socket.disconnect(true);
+      }
+    },
+
+    /** Ends the connections. Events of requests that are still finishing reach other processes. */
+    hangUp() {
+      cutAll();
+      io.engine.close();
+    },
+
+    leaveCluster: () => cluster?.leave(),
+  };
+}

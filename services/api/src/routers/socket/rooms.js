@@ -1,0 +1,42 @@
+// Each socket is in its user's room, its token's room, and a room for each feed channel it follows.
+
+const userRoom = (userId) => `user:${userId}`;
+const tokenRoom = (tokenHash) => `token:${tokenHash}`;
+
+/** Makes the socket's rooms those that its user should be in now. */
+export function seat(socket, channels) {
+  const { id, tokenHash } = socket.data.user;
+  const wanted = new Set([socket.id, userRoom(id), tokenRoom(tokenHash), ...channels]);
+  for (const room of socket.rooms) if (!wanted.has(room)) socket.leave(room);
+  socket.join([...wanted]);
+}
+
+/** @returns a function that carries out committed events on this process's sockets */
+export function createDelivery({ sockets: namespace }) {
+  const socketsIn = (room) =>
+    [...(namespace.adapter.rooms.get(room) ?? [])].map((id) => namespace.sockets.get(id));
+
+  const handlers = {
+    tell({ userIds, name, payload }) {
+      const rooms = userIds.map(userRoom).filter((room) => namespace.adapter.rooms.has(room));
+      if (rooms.length > 0) namespace.local.to(rooms).emit(name, payload);
+    },
+
+    requestPosted({ channels, customerId, requestId }) {
+      namespace.local.to(channels).except(userRoom(customerId)).emit('feed.new', { requestId });
+    },
+
+    profileChanged({ userId, channels }) {
+      for (const socket of socketsIn(userRoom(userId))) seat(socket, channels);
+    },
+
+    signedOut({ userId, tokenHash }) {
+      const room = tokenHash ? tokenRoom(tokenHash) : userRoom(userId);
+      for (const socket of socketsIn(room)) socket.disconnect(true);
+    },
+  };
+
+  return (events) => {
+    for (const event of events) handlers[event.kind](event);
+  };
+}

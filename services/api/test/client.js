@@ -1,0 +1,96 @@
+// One caller of the API, over HTTP and over the socket.
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { REFUSALS } from '@ilson/domain';
+import { io } from 'socket.io-client';
+
+const WAIT_LIMIT_MS = 20_000;
+
+/** A socket that keeps what it hears. Rejects with the reason if the handshake is refused. */
+async function connectSocket(server, options) {
+  const socket = io(server.url, { transports: ['websocket'], reconnection: false, ...options });
+  server.sockets.add(socket);
+  const heard = [];
+  socket.onAny((name, payload) => heard.push({ name, payload }));
+  await new Promise((resolve, reject) => socket.on('connect', resolve).on('connect_error', reject));
+
+  const all = (name) => heard.filter((event) => event.name === name).map(({ payload }) => payload);
+  const ask = (name, payload) => socket.timeout(WAIT_LIMIT_MS).emitWithAck(name, payload);
+
+  return {
+    socket,
+    ask,
+
+    /** Resolves to the reason, once the connection has ended. */
+    closed: new Promise((resolve) => socket.on('disconnect', resolve)),
+
+    /** Sends a text message and resolves to its acknowledgement. */
+    say: (threadId, body, more) =>
+      ask('message.send', { clientId: randomUUID(), threadId, type: 'text', body, ...more }),
+
+    /** Every payload of this event that the server has sent so far. */
+    async heard(name) {
+      // An answer comes after everything that was sent before it.
+      await ask('message.read', {});
+      return all(name);
+    },
+
+    /** The first payload of this event that matches, whether it has arrived or is yet to. */
+    waitFor: (name, matches = () => true) =>
+      new Promise((resolve, reject) => {
+        const timer = setTimeout(() => reject(new Error(`No ${name} arrived`)), WAIT_LIMIT_MS);
+        const check = () => {
+          const payload = all(name).find(matches);
+          if (!payload) return;
+          clearTimeout(timer);
+          socket.off(name, check);
+          resolve(payload);
+        };
+        socket.on(name, check);
+        check();
+      }),
+  };
+}
+
+/**
+ * `call(method, url, body?)` resolves to `{status, body, headers}`, whatever the status.
+ * `get`, `post`, `put`, `patch` and `delete` resolve to the body, and reject with an error that has
+ * the `status` and `body` when the call is refused.
+ */
+export function createClient(server, token) {
+  const authorization = token ? { authorization: `Bearer ${token}` } : {};
+
+  async function call(method, url, payload, headers) {
+    const reply = await server.app.inject({
+      method,
+      url,
+      payload,
+      headers: { ...authorization, ...headers },
+    });
+    const isJson = /json/.test(reply.headers['content-type']) && !reply.headers['content-encoding'];
+    const body = isJson ? reply.json() : reply.rawPayload;
+    return { status: reply.statusCode, body, headers: reply.headers };
+  }
+
+  const expecting = (method) => async (url, payload) => {
+    const { status, body } = await call(method, url, payload);
+    if (status < 300) return body;
+    const error = new Error(`${method} ${url} gave ${status} ${JSON.stringify(body)}`);
+    throw Object.assign(error, { status, body });
+  };
+
+  return {
+    token,
+    call,
+    get: expecting('GET'),
+    post: expecting('POST'),
+    put: expecting('PUT'),
+    patch: expecting('PATCH'),
+    delete: expecting('DELETE'),
+    connect: (options = { extraHeaders: authorization }) => connectSocket(server, options),
+  };
+}
+
+/** Asserts that a call such as `user.post(…)` is refused with this code, at this field if any. */
+export const assertRefused = (call, error, field) =>
+  assert.rejects(call, { status: REFUSALS[error], body: field ? { error, field } : { error } });
