@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { lowestPrice, sortQuotes } from './quotes.js';
+import { lowestPrice, quoteOutcome, sortQuotes } from './quotes.js';
 import { averageRating } from './reviews.js';
 
 const quote = (id, priceKrw, ratingAvg) => ({ id, priceKrw, pro: { ratingAvg, reviewCount: 1 } });
@@ -23,6 +23,17 @@ test('quotes without a price or a rating sort last', () => {
 test('a price is the lowest only beside a dearer one', () => {
   assert.equal(lowestPrice(quotes), 200);
   assert.equal(lowestPrice(quotes.slice(0, 2)), null);
+});
+
+test('a quote stops waiting at the instant its request expires, and a hired one follows its job', () => {
+  const request = { status: 'open', expiresAt: 1000 };
+  assert.equal(quoteOutcome({ status: 'active' }, request, 999), 'waiting');
+  assert.equal(quoteOutcome({ status: 'active' }, request, 1000), 'expired');
+  assert.equal(quoteOutcome({ status: 'hired' }, { status: 'cancelled' }, 0), 'job_cancelled');
+  assert.equal(
+    quoteOutcome({ status: 'declined', endReason: 'other_hired' }, request, 0),
+    'other_hired',
+  );
 });
 
 test('ratings round half up exactly', () => {

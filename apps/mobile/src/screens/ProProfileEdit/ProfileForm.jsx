@@ -1,15 +1,11 @@
 import { LIMITS, proProfileInput, token } from '@ilson/domain';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Body, Footer, FormField, Notice, SubmitButton } from '../../components';
-import PhotoField from '../../components/PhotoField/PhotoField';
+import FormPhotoField from '../../components/PhotoField/FormPhotoField';
 import { useMe } from '../../hooks/useAccount';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useToast } from '../../hooks/useOverlays';
 import { useSaveProProfile } from '../../hooks/useProProfile';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { useScreenForm } from '../../hooks/useScreenForm';
 import RegionsField from './RegionsField';
 import ServicesField from './ServicesField';
 
@@ -18,12 +14,10 @@ const schema = proProfileInput.extend({ photoKey: token.nullable() });
 /** `profile` is null the first time. */
 export default function ProfileForm({ profile }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const me = useMe();
-  const toast = useToast();
   const save = useSaveProProfile();
   const [isUploading, setIsUploading] = useState(false);
-  const form = useValidatedForm({
+  const form = useScreenForm({
     schema,
     defaultValues: {
       photoKey: me.photoKey,
@@ -33,34 +27,21 @@ export default function ProfileForm({ profile }) {
       yearsExperience: String(profile?.yearsExperience ?? ''),
       intro: profile?.intro ?? '',
     },
-    async onSubmit(values) {
-      await save(values);
-      allowLeaving();
-      toast({ message: t('proProfileEdit.saved') });
-      if (profile) navigation.goBack();
-      else navigation.reset({ routes: [{ name: 'Tabs' }] });
-    },
+    onSubmit: save,
+    doneMessage: t('proProfileEdit.saved'),
   });
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
 
   return (
     <>
       <Body>
         {!profile && <Notice message={t('proProfileEdit.lead')} />}
-        <Controller
-          control={form.control}
+        <FormPhotoField
+          optional
+          form={form}
           name="photoKey"
-          render={({ field, fieldState }) => (
-            <PhotoField
-              optional
-              shape="avatar"
-              label={t('proProfileEdit.photo')}
-              value={field.value}
-              error={fieldState.error?.type}
-              onChange={field.onChange}
-              onBusyChange={setIsUploading}
-            />
-          )}
+          shape="avatar"
+          label={t('proProfileEdit.photo')}
+          onBusyChange={setIsUploading}
         />
         <FormField
           form={form}
