@@ -59,7 +59,7 @@ export default defineConfig([
   layer(app('screens'), [folders('services', 'api', 'navigation'), '^axios$', '^@tanstack/']),
   layer(app('components'), [folders('services', 'api', 'screens', 'navigation'), '^axios$']),
   layer(app('hooks'), [folders(...APP_UI), '^axios$']),
-  layer(app('services', 'chat'), [folders(...APP_UI, 'hooks'), REACT]),
+  layer(app('services', 'chat', 'draft'), [folders(...APP_UI, 'hooks'), REACT]),
   layer(app('api', 'auth', 'device'), [folders(...APP_UI, 'hooks', 'services', 'chat')]),
 
   layer(api('routers'), [folders('models', 'database'), '^kysely$']),

@@ -8,8 +8,6 @@ export async function uploadPhoto(uri, { onProgress } = {}) {
   const form = new FormData();
   form.append('file', await asFormFile(uri));
   return client.post('/media', form, {
-    // Left unnamed, axios calls a phone's form URL-encoded, which Android refuses to send.
-    headers: { 'Content-Type': 'multipart/form-data' },
     timeout: UPLOAD_TIMEOUT_MS,
     onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
   });

@@ -13,3 +13,5 @@ export const askToComplete = (id) => client.post(`/requests/${id}/ask-complete`)
 export const complete = (id) => client.post(`/requests/${id}/complete`);
 
 export const cancel = (id) => client.post(`/requests/${id}/cancel`);
+
+export const fetchProCount = (params) => client.get('/pros/count', { params });

@@ -6,10 +6,19 @@ import Touchable from '../Touchable/Touchable';
 import styles from './ListRow.styles';
 
 /** One line of a menu. `children` sit at its right end, before the arrow of a pressable one. */
-export default function ListRow({ icon, label, hint, color = 'text', children, ...props }) {
+export default function ListRow({
+  icon,
+  leading,
+  label,
+  hint,
+  color = 'text',
+  children,
+  ...props
+}) {
   const Frame = props.onPress ? Touchable : View;
   return (
     <Frame style={styles.row} {...props}>
+      {leading}
       {icon && <Icon name={icon} size={22} color={color === 'text' ? 'soft' : color} />}
       <View style={layout.fill}>
         <Text color={color}>{label}</Text>

@@ -30,10 +30,12 @@ export default function TextField({
   optional,
   hint,
   error,
+  invalid = Boolean(error),
   limits,
   counted,
   icon,
   suffix,
+  trailing,
   onBlur,
   ...input
 }) {
@@ -41,11 +43,11 @@ export default function TextField({
   const counter = counted && <Counter text={input.value} limits={limits} />;
   return (
     <Field {...{ label, optional, hint, error, limits, counter }}>
-      <View style={[styles.box, isFocused && styles.focused, error && styles.invalid]}>
+      <View style={[styles.box, isFocused && styles.focused, invalid && styles.invalid]}>
         {icon && <Icon name={icon} color="muted" />}
         <TextInput
           aria-label={label}
-          aria-invalid={Boolean(error)}
+          aria-invalid={invalid}
           placeholderTextColor={colors.muted}
           style={[styles.input, input.multiline && styles.multiline]}
           onFocus={() => setIsFocused(true)}
@@ -56,6 +58,7 @@ export default function TextField({
           {...input}
         />
         {suffix && <Text color="soft">{suffix}</Text>}
+        {trailing}
       </View>
     </Field>
   );

@@ -7,10 +7,8 @@ export default {
       `한 번 요청하면 견적을 ${LIMITS.activeQuotes}개까지 받아 봐요.`,
       `Ask once and compare up to ${LIMITS.activeQuotes} quotes.`,
     ],
-    categories: ['분야별로 찾기', 'Browse by category'],
     seeAll: ['전체 보기', 'See all'],
     how: {
-      title: ['이렇게 진행돼요', 'How it works'],
       ask: ['1분이면 요청 끝', 'Ask in a minute'],
       askHint: ['몇 가지 질문에 답하기만 하면 돼요.', 'Just answer a few questions.'],
       compare: ['견적을 한눈에 비교', 'Compare quotes side by side'],
@@ -66,6 +64,7 @@ export default {
       '전문가를 고용하거나 요청 하나를 취소하면 새로 요청할 수 있어요.',
       'Hire for one, or cancel one, to post another.',
     ],
+    suspended: ['지금은 요청할 수 없어요', 'You cannot post now'],
     seeRequests: ['내 요청 보기', 'See my requests'],
     alreadyPosted: [
       '이 요청은 고치기 전 내용으로 이미 등록됐어요.',
@@ -97,10 +96,9 @@ export default {
       onlineHint: ['화상, 전화, 메시지로 진행해요', 'By video, phone or messages'],
       inPerson: ['직접 만나서', 'In person'],
       inPersonHint: ['가까운 전문가를 찾아요', 'With a professional near you'],
-      chooseWay: ['진행 방식을 골라 주세요.', 'Choose one.'],
       last: ['최근 · {{name}}', 'Last used: {{name}}'],
       locate: ['현재 위치', 'Use my location'],
-      locating: ['위치 찾는 중', 'Finding you'],
+      locating: ['현재 위치를 찾고 있어요.', 'Finding your location.'],
       located: [
         '현재 위치로 채웠어요. 맞는지 확인해 주세요.',
         'Filled in from your location. Check that it is right.',
@@ -112,12 +110,11 @@ export default {
     },
     schedule: {
       title: ['언제 필요하세요?', 'When do you need it?'],
-      lesson: ['언제 시작하고 싶으세요?', 'When would you like to start?'],
+      start: ['언제 시작하고 싶으세요?', 'When would you like to start?'],
       deadline: ['언제까지 필요하세요?', 'When do you need it by?'],
       date: ['정해진 날이 있어요', 'On a set day'],
       range: ['기간 안이면 괜찮아요', 'Within a range of days'],
       flexible: ['전문가와 협의할게요', 'I am flexible'],
-      chooseType: ['일정을 골라 주세요.', 'Choose one.'],
       day: ['날짜', 'Date'],
       firstDay: ['첫날', 'First day'],
       lastDay: ['마지막 날', 'Last day'],
@@ -156,7 +153,6 @@ export default {
       ],
       deadline: ['{{when}}까지 견적을 받아요.', 'It takes quotes until {{when}}.'],
       endOfDay: ['{{day}} 밤 12시', 'the end of {{day}}'],
-      noAnswers: ['답한 항목이 없어요.', 'Nothing answered.'],
     },
   },
   dayPicker: {
@@ -164,7 +160,6 @@ export default {
     confirm: ['{{day}} 선택', 'Choose {{day}}'],
     previousMonth: ['이전 달', 'Previous month'],
     nextMonth: ['다음 달', 'Next month'],
-    today: ['오늘', 'Today'],
   },
   myRequests: {
     create: ['새 요청 작성', 'New request'],
@@ -195,7 +190,6 @@ export default {
     quotes: ['견적 {{count}}개', '{{count}} quotes', '{{count}} quote'],
     postAgain: ['다시 요청', 'Post again'],
     writeReview: ['후기 쓰기', 'Write a review'],
-    cancel: ['요청 취소', 'Cancel request'],
   },
   facts: {
     region: ['지역', 'Region'],

@@ -1,9 +1,82 @@
-import { Screen, Text } from '../../components';
+import { REQUEST_TABS } from '@ilson/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  EmptyState,
+  IconButton,
+  Notice,
+  PagedList,
+  Screen,
+  SegmentedTabs,
+  TabHeader,
+} from '../../components';
+import MyRequestCard from '../../components/MyRequestCard/MyRequestCard';
+import { useIsAtRequestLimit, useMyRequests } from '../../hooks/useMyRequests';
+import RequestShortcuts from './RequestShortcuts';
 
-export default function MyRequestsScreen() {
+const EMPTY_ICONS = {
+  active: 'document-text-outline',
+  completed: 'checkmark-done-outline',
+  cancelled: 'file-tray-outline',
+};
+
+const renderRequest = ({ item }) => (
+  <MyRequestCard request={item}>
+    <RequestShortcuts request={item} />
+  </MyRequestCard>
+);
+
+export default function MyRequestsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const [tab, setTab] = useState('active');
+  const requests = useMyRequests(tab);
+  const activeRequests = useMyRequests('active');
+  const isAtLimit = useIsAtRequestLimit();
+  const counts = (requests.data ?? activeRequests.data)?.counts;
+  const create = () => navigation.navigate('NewRequest', { category: 'any' });
+
   return (
-    <Screen>
-      <Text>MyRequests</Text>
+    <Screen
+      header={
+        <TabHeader title={t('tabs.MyRequests')}>
+          {requests.data?.items.length !== 0 && (
+            <IconButton icon="add" label={t('myRequests.create')} onPress={create} />
+          )}
+        </TabHeader>
+      }
+    >
+      <SegmentedTabs
+        value={tab}
+        onChange={setTab}
+        tabs={Object.keys(REQUEST_TABS).map((value) => ({
+          value,
+          label: t(`myRequests.tab.${value}`),
+          count: counts?.[value],
+        }))}
+      />
+      <PagedList
+        key={tab}
+        query={requests}
+        renderItem={renderRequest}
+        header={
+          tab === 'active' && isAtLimit ? (
+            <Notice
+              tone="warning"
+              title={t('newRequest.limit')}
+              message={t('newRequest.limitHint')}
+            />
+          ) : null
+        }
+        empty={
+          <EmptyState
+            icon={EMPTY_ICONS[tab]}
+            title={t(`myRequests.empty.${tab}`)}
+            hint={t(`myRequests.emptyHint.${tab}`)}
+            actionLabel={t('myRequests.create')}
+            onAction={create}
+          />
+        }
+      />
     </Screen>
   );
 }

@@ -1,0 +1,38 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+import { colors } from '../../theme';
+import Button from '../Button/Button';
+import Card from '../Card/Card';
+import styles from './DayPicker.styles';
+import { toDay, toLocalDate } from './localDate';
+
+/**
+ * A calendar, open while it is rendered. Days are `YYYY-MM-DD`, and `value` is never before `min`.
+ * iOS reports no tap on the day already selected, so a button confirms the choice.
+ */
+export default function DayPicker({ value, min, onPick }) {
+  const { t, i18n } = useTranslation();
+  const format = useFormat();
+  const [day, setDay] = useState(value ?? min);
+  return (
+    <Card style={styles.calendar}>
+      <DateTimePicker
+        display="inline"
+        themeVariant="light"
+        locale={i18n.language}
+        accentColor={colors.primary}
+        value={toLocalDate(day)}
+        minimumDate={toLocalDate(min)}
+        onValueChange={(_, date) => setDay(toDay(date))}
+        style={styles.system}
+      />
+      <Button
+        variant="tinted"
+        label={t('dayPicker.confirm', { day: format.day(day) })}
+        onPress={() => onPick(day)}
+      />
+    </Card>
+  );
+}

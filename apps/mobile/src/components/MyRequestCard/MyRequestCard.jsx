@@ -1,0 +1,61 @@
+import { statusAt } from '@ilson/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useCatalogue } from '../../hooks/useCatalogue';
+import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
+import { layout } from '../../theme';
+import Card from '../Card/Card';
+import Fact from '../Fact/Fact';
+import Icon from '../Icon/Icon';
+import IconTile from '../IconTile/IconTile';
+import { Row, Stack } from '../Stack/Stack';
+import StatusPill from '../StatusPill/StatusPill';
+import Text from '../Text/Text';
+import Touchable from '../Touchable/Touchable';
+import styles from './MyRequestCard.styles';
+
+/** One of the user's own requests, which opens on a tap. `children` are its buttons. */
+export default function MyRequestCard({ request, children }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const catalogue = useCatalogue();
+  const now = useNow();
+  const isOpen = statusAt(request, now) === 'open';
+  const hasQuotesToSee = isOpen && request.acceptCount > 0;
+
+  return (
+    <Card>
+      <Touchable onPress={() => navigation.navigate('RequestDetail', { requestId: request.id })}>
+        <Stack>
+          <Row spread wrap>
+            <StatusPill request={request} />
+            <Text variant="meta" color="muted">
+              {isOpen
+                ? format.timeLeft(request.expiresAt, now)
+                : format.ago(request.closedAt ?? request.hiredAt ?? request.expiresAt, now)}
+            </Text>
+          </Row>
+          <Row gap="md">
+            <IconTile icon={catalogue.iconOf(request.subcategoryId)} />
+            <Stack style={[layout.fill, styles.name]}>
+              <Text variant="section">
+                {format.categoryName(catalogue.find(request.subcategoryId))}
+              </Text>
+              <Text variant="label" color={hasQuotesToSee ? 'primaryDark' : 'muted'}>
+                {t('myRequests.quotes', { count: request.acceptCount })}
+              </Text>
+            </Stack>
+            <Icon name="chevron-forward" size={18} color="muted" />
+          </Row>
+          <Stack gap="xs">
+            <Fact icon="location-outline">{format.place(request)}</Fact>
+            <Fact icon="calendar-outline">{format.schedule(request)}</Fact>
+          </Stack>
+        </Stack>
+      </Touchable>
+      {children}
+    </Card>
+  );
+}

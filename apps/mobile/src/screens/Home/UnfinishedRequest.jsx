@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button, IconButton } from '../../components';
+import DraftCard from '../../components/DraftCard/DraftCard';
+import { useConfirm } from '../../hooks/useOverlays';
+import { useRequestDraft } from '../../hooks/useRequestDraft';
+import styles from './HomeScreen.styles';
+
+export default function UnfinishedRequest() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const { draft, store } = useRequestDraft();
+  if (!draft) return null;
+
+  const remove = () =>
+    confirm({
+      title: t('draft.removeTitle'),
+      message: t('draft.removeHint'),
+      confirmLabel: t('draft.removeConfirm'),
+      destructive: true,
+      action: () => store.replace(null),
+    });
+
+  return (
+    <DraftCard
+      draft={draft}
+      action={
+        <IconButton
+          icon="trash-outline"
+          color="muted"
+          label={t('draft.remove')}
+          onPress={remove}
+          style={styles.sideAction}
+        />
+      }
+    >
+      <Button
+        small
+        variant="tinted"
+        label={t('draft.resume')}
+        onPress={() => navigation.navigate('NewRequest')}
+      />
+    </DraftCard>
+  );
+}

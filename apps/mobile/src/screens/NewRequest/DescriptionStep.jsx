@@ -1,0 +1,39 @@
+import { LIMITS } from '@ilson/domain';
+import { useTranslation } from 'react-i18next';
+import { Notice, TextField } from '../../components';
+import { useFormat } from '../../hooks/useFormat';
+import DraftPhotos from './DraftPhotos';
+import StepTitle from './StepTitle';
+
+export default function DescriptionStep({ form, photoActions, errorRef }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { draft, subcategory, errors, problems } = form;
+  return (
+    <>
+      <StepTitle
+        title={t('newRequest.description.title')}
+        hint={t('newRequest.description.hint')}
+      />
+      {subcategory.notice && <Notice message={format.label(subcategory.notice)} />}
+      <TextField
+        multiline
+        counted
+        label={t('newRequest.description.label')}
+        placeholder={t('newRequest.description.placeholder')}
+        limits={LIMITS.description}
+        value={draft.description}
+        onChangeText={(description) => form.set({ description })}
+        error={problems.description === 'too_long' ? 'too_long' : errors.description}
+      />
+      <DraftPhotos
+        ref={errors.photoKeys ? errorRef : undefined}
+        photos={draft.photos}
+        hint={format.label(subcategory.photoHint)}
+        error={errors.photoKeys}
+        actions={photoActions}
+        onChange={() => form.set({})}
+      />
+    </>
+  );
+}

@@ -1,0 +1,19 @@
+import { StyleSheet } from 'react-native';
+import { colors, radius, space } from '../../theme';
+
+export default StyleSheet.create({
+  progress: {
+    flexDirection: 'row',
+    gap: space.xs,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.xs,
+  },
+  segment: { flex: 1, height: 4, borderRadius: radius.round, backgroundColor: colors.border },
+  reached: { backgroundColor: colors.primary },
+  step: { paddingTop: space.sm },
+  inError: { borderColor: colors.danger },
+  help: { marginTop: -space.xs, marginBottom: space.xs },
+  part: { paddingTop: space.sm },
+  summary: { gap: 0 },
+  edit: { marginRight: -space.md },
+});
