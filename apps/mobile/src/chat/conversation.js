@@ -1,5 +1,5 @@
 import { isFinalRefusal } from '@ilson/domain';
-import { cursorOf, hasGap, hideWhere, merge, replace } from './merge.js';
+import { censor, cursorOf, hasGap, hideWhere, isRestored, merge, replace } from './merge.js';
 import { createStore } from './store.js';
 import { takeTurns } from './turns.js';
 
@@ -33,7 +33,7 @@ export function createConversation(threadId, options) {
   let watchers = 0;
   let seenSeq = 0;
 
-  function update(changes) {
+  function update(changes = {}) {
     const next = { ...store.get(), ...changes };
     next.messages = hideWhere(next.messages, ({ id }) => justHidden.has(id));
     store.set(next);
@@ -51,9 +51,7 @@ export function createConversation(threadId, options) {
     }
   }
 
-  async function fetchPage(query) {
-    return server.fetchMessages(threadId, { limit: PAGE_SIZE, ...query });
-  }
+  const fetchPage = (query) => server.fetchMessages(threadId, { limit: PAGE_SIZE, ...query });
 
   /** Fetches what follows the cursor, and returns the function that adds it to a list. */
   async function fetchMissed() {
@@ -71,9 +69,8 @@ export function createConversation(threadId, options) {
     return (messages) => merge(items, messages);
   }
 
-  async function fetchRestored(hiddenSeqs) {
-    for (const { seq, hidden } of held()) {
-      if (!hidden || hiddenSeqs.includes(seq)) continue;
+  async function fetchRestored(thread) {
+    for (const { seq } of held().filter((message) => isRestored(message, thread))) {
       const { items } = await fetchPage({ after: seq - 1, limit: 1 });
       update({ messages: replace(held(), items[0]) });
     }
@@ -85,12 +82,12 @@ export function createConversation(threadId, options) {
     clearTimeout(retryTimer);
     try {
       const [thread, addMissed] = await Promise.all([server.fetchThread(threadId), fetchMissed()]);
-      const messages = hideWhere(addMissed(held()), ({ seq }) => thread.hiddenSeqs.includes(seq));
+      const messages = censor(addMissed(held()), thread);
       update({ messages, error: null });
       onMessages(messages);
       noteRead(thread.customerId, thread.customerReadSeq);
       noteRead(thread.proId, thread.proReadSeq);
-      await fetchRestored(thread.hiddenSeqs);
+      await fetchRestored(thread);
     } catch (error) {
       if (isFinalRefusal(error.code)) return update({ ...NOTHING_HELD, error });
       store.set({ ...store.get(), error });
@@ -103,13 +100,6 @@ export function createConversation(threadId, options) {
   function catchUp() {
     if (watchers > 0) nextCatchUp ??= inTurn(runCatchUp);
     return nextCatchUp;
-  }
-
-  function hide(isHidden) {
-    const messages = hideWhere(held(), isHidden);
-    if (messages === held()) return;
-    update({ messages });
-    catchUp();
   }
 
   return {
@@ -144,11 +134,16 @@ export function createConversation(threadId, options) {
 
     hiddenChanged({ id, hidden }) {
       if (hidden) justHidden.add(id);
-      hide((message) => justHidden.has(message.id));
+      update();
       catchUp();
     },
 
-    hideSeqs: (hiddenSeqs) => hide(({ seq }) => hiddenSeqs.includes(seq)),
+    noteThread(thread) {
+      const messages = censor(held(), thread);
+      if (messages === held()) return;
+      update({ messages });
+      catchUp();
+    },
 
     /** The user has seen everything up to the cursor. The server hears now, or on reconnecting. */
     markRead() {

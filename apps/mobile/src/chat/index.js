@@ -47,10 +47,6 @@ export function createChat(parts) {
     catchUp: () => conversations.forEach((each) => each.catchUp()),
 
     /** Lets a fetched chat list take hidden messages out of rooms that are not open. */
-    noteThreads(threads) {
-      for (const { id, hiddenSeqs } of threads) {
-        if (hiddenSeqs.length > 0) ifSeen(id)?.hideSeqs(hiddenSeqs);
-      }
-    },
+    noteThreads: (threads) => threads.forEach((thread) => ifSeen(thread.id)?.noteThread(thread)),
   };
 }

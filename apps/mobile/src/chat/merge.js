@@ -22,20 +22,34 @@ export function cursorOf(messages) {
 
 export const hasGap = (messages) => cursorOf(messages) < messages.at(-1)?.seq;
 
-/** A hidden message keeps its place and loses its content. */
-const blanked = (message) => ({
-  ...message,
-  hidden: true,
-  body: null,
-  imageKey: null,
-  params: null,
-});
-
-export function hideWhere(messages, isHidden) {
-  const isExposed = (message) => !message.hidden && isHidden(message);
-  if (!messages.some(isExposed)) return messages;
-  return messages.map((message) => (isExposed(message) ? blanked(message) : message));
+/** Like `map`, but gives back the same list when nothing in it changed. */
+function revised(messages, revise) {
+  const next = messages.map(revise);
+  return next.some((message, index) => message !== messages[index]) ? next : messages;
 }
 
+const NO_CONTENT = { hidden: true, body: null, imageKey: null, params: null };
+
+/** A hidden message keeps its place and loses its content. */
+export const hideWhere = (messages, isHidden) =>
+  revised(messages, (message) =>
+    !message.hidden && isHidden(message) ? { ...message, ...NO_CONTENT } : message,
+  );
+
+/** Takes out what a fetched thread says is hidden. Hiding a quote hides every version's note. */
+export function censor(messages, { hiddenSeqs, acceptance }) {
+  const shown = hideWhere(messages, ({ seq }) => hiddenSeqs.includes(seq));
+  if (acceptance.note !== null) return shown;
+  return revised(shown, (message) =>
+    message.params?.note ? { ...message, params: { ...message.params, note: null } } : message,
+  );
+}
+
+/** Whether a message lacks content that the thread no longer hides. */
+export const isRestored = (message, { hiddenSeqs, acceptance }) =>
+  message.hidden
+    ? !hiddenSeqs.includes(message.seq)
+    : message.params?.note === null && acceptance.note !== null;
+
 export const replace = (messages, copy) =>
-  messages.map((message) => (message.seq === copy.seq ? copy : message));
+  revised(messages, (message) => (message.seq === copy.seq ? copy : message));

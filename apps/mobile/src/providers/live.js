@@ -5,6 +5,7 @@ import { session } from '../auth/session';
 import { signedInStorage } from '../auth/signedInStorage';
 import { createChat } from '../chat';
 import { createConnection } from '../chat/connection';
+import { dismissAllAlerts } from '../device/alerts';
 import { onForegroundChange } from '../device/foreground';
 import { newId } from '../device/ids';
 import { describeInstallation } from '../device/installation';
@@ -66,6 +67,8 @@ export function createLive({ token, userId }, queryClient) {
       onConnectivityChange(followNetwork),
       onForegroundChange((isInForeground) => isInForeground && resume()),
       connection.close,
+      // The next person to hold this phone must not find these messages in its tray.
+      () => !session.current() && dismissAllAlerts(),
     ];
     chat.outbox.restore();
     followNetwork();

@@ -1,3 +1,91 @@
+import { NOTIFICATIONS } from '@ilson/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { dismissAlert, onAlertTap, showAlert } from '../../device/alerts';
+import { isInForeground } from '../../device/foreground';
+import { useMe } from '../../hooks/useAccount';
+import { useMessagePreview } from '../../hooks/useMessagePreview';
+import { linkOf, pathTo, useDescribeNotification, useOpenLink } from '../../hooks/useNotifications';
+import { useServerEvent } from '../../hooks/useServerEvent';
+import Banner from './Banner';
+
+/** Whether the screen in front already shows what a notification is about. */
+function shows({ name, params }, { type, subjectId }) {
+  if (name === 'Notifications') return true;
+  if (name === 'Verification') return NOTIFICATIONS[type]?.subject === 'verification';
+  if (name === 'Chats') return type === 'message';
+  if (name === 'RequestDetail') return params.requestId === subjectId;
+  return name === 'ChatRoom' && params.threadId === subjectId;
+}
+
+/** Announces live news: with a banner inside the app, and a local notification outside it. */
 export default function LiveAlerts() {
-  return null;
+  const { t } = useTranslation();
+  const me = useMe();
+  const navigation = useNavigation();
+  const describe = useDescribeNotification();
+  const preview = useMessagePreview();
+  const open = useOpenLink();
+  const [banner, setBanner] = useState(null);
+  const closeBanner = useCallback(() => setBanner(null), []);
+  // A notification follows the message that caused it, and carries no text of its own.
+  const latestMessages = useRef(new Map());
+
+  function announce(kind, isOnScreen, { link, ...words }) {
+    if (!me.alerts[kind]) return;
+    const alert = { ...words, link: { ...link, userId: me.id } };
+    if (!isInForeground()) showAlert(alert);
+    else if (!isOnScreen) setBanner(alert);
+  }
+
+  function withdraw(threadId) {
+    const path = pathTo('thread', threadId);
+    dismissAlert(path);
+    setBanner((shown) => (shown?.link.path === path ? null : shown));
+  }
+
+  useServerEvent('message.new', (message) => latestMessages.current.set(message.threadId, message));
+  useServerEvent('message.hidden', ({ threadId, hidden }) => hidden && withdraw(threadId));
+  useServerEvent('message.read', ({ threadId, userId }) => userId === me.id && withdraw(threadId));
+
+  useServerEvent('notification.new', (notification) => {
+    const { type, subjectId, mode, params } = notification;
+    const route = navigation.getCurrentRoute();
+    const message = type === 'message' && latestMessages.current.get(subjectId);
+    const words = message
+      ? { title: params.actorName, body: preview(message, mode) }
+      : describe(notification);
+    // An open room has just shown the same news as a system message.
+    const inRoom = route.name === 'ChatRoom' && latestMessages.current.get(route.params.threadId);
+    const isOnScreen = shows(route, notification) || inRoom?.event === type;
+    if (inRoom?.event === type) latestMessages.current.delete(inRoom.threadId);
+    announce(NOTIFICATIONS[type]?.alert ?? 'other', isOnScreen, {
+      ...words,
+      link: linkOf(notification),
+    });
+  });
+
+  useServerEvent('feed.new', ({ requestId }) =>
+    announce('feed', navigation.getCurrentRoute().name === 'Feed', {
+      title: t('notification.feed'),
+      body: t('notificationHint.feed'),
+      link: { path: pathTo('request', requestId), mode: 'pro' },
+    }),
+  );
+
+  const openIfOwn = useEffectEvent((link) => link.userId === me.id && open(link));
+  useEffect(() => onAlertTap((link) => openIfOwn(link)), []);
+
+  if (!banner) return null;
+  return (
+    <Banner
+      alert={banner}
+      onClose={closeBanner}
+      onOpen={() => {
+        closeBanner();
+        open(banner.link);
+      }}
+    />
+  );
 }

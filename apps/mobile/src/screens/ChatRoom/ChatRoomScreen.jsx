@@ -1,9 +1,70 @@
-import { Screen, Text } from '../../components';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar, Header, Loaded, Notice, Screen, Touchable } from '../../components';
+import { useEnterMode, useMe } from '../../hooks/useAccount';
+import { useConversation } from '../../hooks/useConversation';
+import { useFormat } from '../../hooks/useFormat';
+import { sidesOf, useThread } from '../../hooks/useThreads';
+import styles from './ChatRoomScreen.styles';
+import Composer from './Composer/Composer';
+import CustomerSheet from './CustomerSheet';
+import DealBar from './DealBar/DealBar';
+import MessageList from './MessageList/MessageList';
 
-export default function ChatRoomScreen() {
+function Room({ thread, conversation, navigation }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const me = useMe();
+  const { side, partner } = sidesOf(thread, me.id);
+  const name = format.personName(partner);
+  const list = useRef(null);
+  const [isCustomerShown, setIsCustomerShown] = useState(false);
+  useEnterMode(side);
+
+  const openProfile = () =>
+    side === 'pro'
+      ? setIsCustomerShown(true)
+      : navigation.navigate('ProProfile', { userId: thread.proId });
+  const whyReadOnly = thread.closedReason ?? (me.status === 'suspended' ? 'suspended' : null);
+
+  const header = (
+    <Header title={name}>
+      <Touchable
+        aria-label={t('room.profile', { name })}
+        onPress={openProfile}
+        style={styles.profile}
+      >
+        <Avatar person={partner} size={36} />
+      </Touchable>
+    </Header>
+  );
   return (
-    <Screen>
-      <Text>ChatRoom</Text>
+    <Screen header={header}>
+      <DealBar thread={thread} side={side} />
+      <MessageList ref={list} thread={thread} conversation={conversation} />
+      {whyReadOnly ? (
+        <Notice strip tone="neutral" icon="lock-closed" message={t(`roomClosed.${whyReadOnly}`)} />
+      ) : (
+        <Composer threadId={thread.id} onSend={() => list.current?.showLatest()} />
+      )}
+      {isCustomerShown && (
+        <CustomerSheet thread={thread} onClose={() => setIsCustomerShown(false)} />
+      )}
+    </Screen>
+  );
+}
+
+export default function ChatRoomScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const { threadId } = route.params;
+  const thread = useThread(threadId);
+  const conversation = useConversation(threadId);
+  if (thread.data) {
+    return <Room key={threadId} thread={thread.data} {...{ conversation, navigation }} />;
+  }
+  return (
+    <Screen header={<Header title={t('tabs.Chats')} />}>
+      <Loaded query={thread} />
     </Screen>
   );
 }

@@ -1,9 +1,52 @@
-import { Screen, Text } from '../../components';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, Notice, PagedList, Screen, Stack, TabHeader } from '../../components';
+import AlertInvite from '../../components/AlertInvite/AlertInvite';
+import { useBadges, useMe, useSwitchMode } from '../../hooks/useAccount';
+import { useThreads } from '../../hooks/useThreads';
+import ThreadCard from './ThreadCard';
 
-export default function ChatsScreen() {
+const renderThread = ({ item }) => <ThreadCard thread={item} />;
+
+function OtherModeHint({ mode }) {
+  const { t } = useTranslation();
+  const switchMode = useSwitchMode();
+  const count = useBadges().unreadMessages[mode];
+  if (count === 0) return null;
   return (
-    <Screen>
-      <Text>Chats</Text>
+    <Notice
+      icon="swap-horizontal"
+      message={t('chats.otherMode', { count, context: mode })}
+      onPress={() => switchMode(mode)}
+    />
+  );
+}
+
+export default function ChatsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { lastMode } = useMe();
+  const threads = useThreads(lastMode);
+  const isPro = lastMode === 'pro';
+  return (
+    <Screen header={<TabHeader title={t('tabs.Chats')} />}>
+      <PagedList
+        query={threads}
+        renderItem={renderThread}
+        header={
+          <Stack>
+            <OtherModeHint mode={isPro ? 'customer' : 'pro'} />
+            {threads.data?.items.length > 0 && <AlertInvite />}
+          </Stack>
+        }
+        empty={
+          <EmptyState
+            icon="chatbubbles-outline"
+            title={t('chats.emptyTitle')}
+            hint={t('chats.emptyHint', { context: lastMode })}
+            actionLabel={t('chats.emptyAction', { context: lastMode })}
+            onAction={() => navigation.navigate(isPro ? 'Feed' : 'Home')}
+          />
+        }
+      />
     </Screen>
   );
 }

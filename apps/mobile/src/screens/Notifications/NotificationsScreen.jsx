@@ -1,9 +1,50 @@
-import { Screen, Text } from '../../components';
+import { useTranslation } from 'react-i18next';
+import { Button, EmptyState, Header, PagedList, Screen } from '../../components';
+import AlertInvite from '../../components/AlertInvite/AlertInvite';
+import { useBadges } from '../../hooks/useAccount';
+import {
+  linkOf,
+  useMarkNotificationsRead,
+  useNotifications,
+  useOpenLink,
+} from '../../hooks/useNotifications';
+import NotificationCard from './NotificationCard';
 
 export default function NotificationsScreen() {
+  const { t } = useTranslation();
+  const notifications = useNotifications();
+  const { unreadNotifications } = useBadges();
+  const markRead = useMarkNotificationsRead();
+  const open = useOpenLink();
+
+  const header = (
+    <Header title={t('common.notifications')}>
+      {unreadNotifications > 0 && (
+        <Button
+          small
+          variant="plain"
+          label={t('notifications.readAll')}
+          onPress={() => markRead()}
+        />
+      )}
+    </Header>
+  );
   return (
-    <Screen>
-      <Text>Notifications</Text>
+    <Screen header={header}>
+      <PagedList
+        query={notifications}
+        header={<AlertInvite />}
+        renderItem={({ item }) => (
+          <NotificationCard notification={item} onPress={() => open(linkOf(item))} />
+        )}
+        empty={
+          <EmptyState
+            icon="notifications-outline"
+            title={t('notifications.emptyTitle')}
+            hint={t('notifications.emptyHint')}
+          />
+        }
+      />
     </Screen>
   );
 }

@@ -1,0 +1,41 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout, space } from '../../theme';
+import { IconButton, Logo, Text, Touchable } from '../index';
+import styles from './Banner.styles';
+
+const SHOWN_MS = 4000;
+
+export default function Banner({ alert, onOpen, onClose }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${alert.title}, ${alert.body}`);
+    const timer = setTimeout(onClose, SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [alert, onClose]);
+
+  return (
+    <View
+      role="status"
+      aria-label={t('notifications.banner')}
+      style={[styles.banner, { top: insets.top + space.sm }]}
+    >
+      <Touchable onPress={onOpen} style={styles.content}>
+        <Logo size={36} />
+        <View style={layout.fill}>
+          <Text variant="label" numberOfLines={1}>
+            {alert.title}
+          </Text>
+          <Text variant="detail" color="soft" numberOfLines={2}>
+            {alert.body}
+          </Text>
+        </View>
+      </Touchable>
+      <IconButton icon="close" color="muted" label={t('common.close')} onPress={onClose} />
+    </View>
+  );
+}

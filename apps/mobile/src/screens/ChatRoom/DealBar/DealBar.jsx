@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Icon, Row, Stack, Text, Touchable } from '../../../components';
+import QuoteSheet from '../../../components/QuoteSheet/QuoteSheet';
+import ThreadStatus from '../../../components/ThreadStatus/ThreadStatus';
+import { useCatalogue } from '../../../hooks/useCatalogue';
+import { useDealActions } from '../../../hooks/useDealActions';
+import { useFormat } from '../../../hooks/useFormat';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { layout } from '../../../theme';
+import styles from './DealBar.styles';
+
+/** The one step that moves this thread's deal on, as a button's props, or null. */
+function useNextStep({ request, acceptance, pro }, side, onRevise) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { available, run } = useDealActions({ request, quote: acceptance, pro });
+  const isHired = acceptance.status === 'hired';
+
+  // A customer may complete from any thread, but only the hired professional's should offer it.
+  const steps = isHired ? ['askToComplete', 'complete'] : ['hire'];
+  const action = steps.find((step) => available.includes(step));
+  if (action) return { label: t(`deal.${action}.label`), onPress: () => run(action) };
+  if (available.includes('revise')) {
+    return { label: t('room.revise'), variant: 'tinted', onPress: onRevise };
+  }
+  if (side === 'customer' && isHired && request.status === 'completed' && !request.reviewed) {
+    const onPress = () => navigation.navigate('ReviewWrite', { requestId: request.id });
+    return { label: t('room.review'), onPress };
+  }
+  return null;
+}
+
+/** The request and its quote, pinned above the messages. */
+export default function DealBar({ thread, side }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { request, acceptance } = thread;
+  const subcategory = useCatalogue().find(request.subcategoryId);
+  const [isRevising, setIsRevising] = useState(false);
+  const nextStep = useNextStep(thread, side, () => setIsRevising(true));
+
+  return (
+    <Row wrap style={styles.bar}>
+      <Touchable
+        accessibilityHint={t('room.seeRequest')}
+        onPress={() => navigation.navigate('RequestDetail', { requestId: request.id })}
+        style={styles.summary}
+      >
+        <Stack gap="xs">
+          <Row gap="xs">
+            <ThreadStatus thread={thread} />
+            <Text variant="label" numberOfLines={1} style={styles.service}>
+              {format.categoryName(subcategory)}
+            </Text>
+            <Icon name="chevron-forward" size={14} color="muted" />
+          </Row>
+          <Text variant="meta" color="soft" numberOfLines={1} style={layout.shrink}>
+            <Text variant="label">{format.price(acceptance.priceKrw, subcategory?.priceUnit)}</Text>
+            {` · ${format.schedule(request)}`}
+          </Text>
+        </Stack>
+      </Touchable>
+      {nextStep && <Button small disabled={!isOnline} style={styles.step} {...nextStep} />}
+      {isRevising && (
+        <QuoteSheet request={request} quote={acceptance} onClose={() => setIsRevising(false)} />
+      )}
+    </Row>
+  );
+}

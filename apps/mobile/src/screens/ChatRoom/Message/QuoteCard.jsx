@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Fact, Icon, Pill, Row, Stack, Text } from '../../../components';
+import { useCatalogue } from '../../../hooks/useCatalogue';
+import { useFormat } from '../../../hooks/useFormat';
+import { layout } from '../../../theme';
+import LinkedText from './LinkedText';
+import styles from './QuoteCard.styles';
+
+/** One version of the thread's quote, as it was sent. */
+export default function QuoteCard({ message, thread }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { priceUnit, costItems = [] } = useCatalogue().find(thread.request.subcategoryId) ?? {};
+  const { priceKrw, includes, note, revision } = message.params;
+  const isReplaced = revision < thread.acceptance.revision;
+  const color = isReplaced ? 'soft' : 'primaryDark';
+  const items = costItems
+    .filter(({ key }) => includes.includes(key))
+    .map(({ label }) => format.label(label));
+
+  return (
+    <View style={styles.card}>
+      <Stack gap="xs" style={[styles.top, isReplaced && styles.replacedTop]}>
+        <Row wrap gap="xs">
+          <Icon name="receipt-outline" size={16} color={color} />
+          <Text variant="label" color={color} style={layout.shrink}>
+            {t(isReplaced ? 'quoteMessage.replaced' : `quoteMessage.${message.event}`)}
+          </Text>
+        </Row>
+        <Text
+          variant="section"
+          color={isReplaced ? 'soft' : 'text'}
+          style={isReplaced && styles.struck}
+        >
+          {format.price(priceKrw, priceUnit)}
+        </Text>
+      </Stack>
+      <Stack gap="sm" style={styles.body}>
+        {note ? (
+          <LinkedText text={note} variant="detail" />
+        ) : (
+          <Fact icon="eye-off-outline">{t('message.hiddenNote')}</Fact>
+        )}
+        {items.length > 0 && (
+          <Row wrap gap="xs">
+            {items.map((item) => (
+              <Pill key={item} icon="checkmark" label={item} />
+            ))}
+          </Row>
+        )}
+      </Stack>
+    </View>
+  );
+}

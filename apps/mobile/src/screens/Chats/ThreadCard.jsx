@@ -1,0 +1,72 @@
+import { seoulDay } from '@ilson/domain';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar, Card, CountBadge, Row, Stack, Text } from '../../components';
+import ThreadStatus from '../../components/ThreadStatus/ThreadStatus';
+import { useMe } from '../../hooks/useAccount';
+import { useCatalogue } from '../../hooks/useCatalogue';
+import { useUnsent } from '../../hooks/useConversation';
+import { useFormat } from '../../hooks/useFormat';
+import { useMessagePreview } from '../../hooks/useMessagePreview';
+import { useNow } from '../../hooks/useNow';
+import { sidesOf } from '../../hooks/useThreads';
+import { layout } from '../../theme';
+import styles from './ThreadCard.styles';
+
+function ThreadCard({ thread }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const preview = useMessagePreview();
+  const now = useNow();
+  const { side, partner } = sidesOf(thread, useMe().id);
+  const { lastMessage, lastMessageAt, unreadCount } = thread;
+  const service = format.categoryName(useCatalogue().find(thread.request.subcategoryId));
+  const hasUnsent = useUnsent(thread.id).some(({ status }) => status !== 'sending');
+  const isToday = seoulDay(lastMessageAt) === seoulDay(now);
+  const previewColor = unreadCount > 0 ? 'text' : 'soft';
+
+  return (
+    <Card
+      onPress={() => navigation.navigate('ChatRoom', { threadId: thread.id })}
+      style={styles.card}
+    >
+      <Avatar person={partner} />
+      <Stack gap="xs" style={layout.fill}>
+        <Row>
+          <Text variant="strong" numberOfLines={1} style={layout.fill}>
+            {format.personName(partner)}
+          </Text>
+          <Text variant="meta" color="muted">
+            {isToday ? format.time(lastMessageAt) : format.ago(lastMessageAt, now)}
+          </Text>
+        </Row>
+        <Row>
+          <Text
+            variant="detail"
+            color={hasUnsent ? 'danger' : previewColor}
+            numberOfLines={1}
+            style={layout.fill}
+          >
+            {hasUnsent ? t('chats.unsent') : preview(lastMessage, side)}
+          </Text>
+          {unreadCount > 0 && (
+            <View role="img" aria-label={t('chats.unread', { count: unreadCount })}>
+              <CountBadge count={unreadCount} />
+            </View>
+          )}
+        </Row>
+        <Row style={styles.request}>
+          <ThreadStatus thread={thread} />
+          <Text variant="meta" color="muted" numberOfLines={1} style={layout.fill}>
+            {service}
+          </Text>
+        </Row>
+      </Stack>
+    </Card>
+  );
+}
+
+export default memo(ThreadCard);

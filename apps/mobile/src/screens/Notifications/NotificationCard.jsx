@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, IconTile, Stack, Text } from '../../components';
+import { useFormat } from '../../hooks/useFormat';
+import { useDescribeNotification } from '../../hooks/useNotifications';
+import { useNow } from '../../hooks/useNow';
+import { layout } from '../../theme';
+import styles from './NotificationCard.styles';
+
+const ICONS = {
+  message: 'chatbubble-ellipses-outline',
+  quote_sent: 'receipt-outline',
+  quote_revised: 'create-outline',
+  hired: 'ribbon-outline',
+  completion_asked: 'checkmark-circle-outline',
+  completed: 'checkmark-done-outline',
+  expired: 'time-outline',
+  review_received: 'star-outline',
+  verification_approved: 'shield-checkmark-outline',
+  verification_rejected: 'shield-outline',
+};
+
+export default function NotificationCard({ notification, onPress }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+  const { title, body } = useDescribeNotification()(notification);
+  const { type, read, createdAt } = notification;
+  return (
+    <Card onPress={onPress} style={[styles.card, !read && styles.unread]}>
+      <IconTile icon={ICONS[type] ?? 'information-circle-outline'} size={40} />
+      <Stack gap="xs" style={layout.fill}>
+        <Text variant={read ? 'body' : 'strong'}>{title}</Text>
+        <Text variant="detail" color="soft" numberOfLines={2}>
+          {body}
+        </Text>
+        <Text variant="meta" color="muted">
+          {format.ago(createdAt, now)}
+        </Text>
+      </Stack>
+      {!read && <View role="img" aria-label={t('notifications.unread')} style={styles.dot} />}
+    </Card>
+  );
+}
