@@ -1,0 +1,48 @@
+#!/usr/bin/env node
+import { parseArgs } from 'node:util';
+import { backup, restore } from './commands/backup.js';
+import { explainFailure } from './commands/failures.js';
+import { setOperator } from './commands/operator.js';
+import { serve } from './commands/serve.js';
+import { readSettings, SetupError } from './settings.js';
+
+const HELP = `Usage: ilson COMMAND [--demo]
+
+  serve                   Run the server, after migrating its database
+  operator grant PHONE    Make an account an operator, creating it if need be
+  operator revoke PHONE   Take that away again
+  backup DIR              Copy the SQLite database and the photos, also while serving
+  restore DIR             Put a backup into an empty DATA_DIR
+
+  --demo                  Use the sample data in DATA_DIR/demo, not the real data
+
+Settings come from the environment: HOST, PORT, DATA_DIR, DATABASE_URL, SMS_GATEWAY_URL,
+SMS_GATEWAY_TOKEN, TRUST_PROXY, RATE_LIMIT_SCALE and LOG_LEVEL.`;
+
+const OPTIONS = { demo: { type: 'boolean' }, help: { type: 'boolean', short: 'h' } };
+
+/** The command that these words name, as a function of the settings. */
+function chooseCommand([name, ...words]) {
+  const [first, ...rest] = words;
+  if (name === 'serve' && words.length === 0) return serve;
+  if (name === 'backup' && words.length === 1) return (settings) => backup(settings, first);
+  if (name === 'restore' && words.length === 1) return (settings) => restore(settings, first);
+  if (name === 'operator' && ['grant', 'revoke'].includes(first) && rest.length > 0) {
+    // A number typed with spaces arrives as several words.
+    return (settings) => setOperator(settings, rest.join(' '), first === 'grant');
+  }
+  throw new SetupError(
+    'Expected serve, operator grant|revoke PHONE, backup DIR or restore DIR. See `ilson --help`.',
+  );
+}
+
+try {
+  const { values, positionals } = parseArgs({ options: OPTIONS, allowPositionals: true });
+  if (values.help || positionals.length === 0) console.log(HELP);
+  else await chooseCommand(positionals)(readSettings(process.env, { demo: values.demo }));
+} catch (error) {
+  const line = explainFailure(error);
+  if (!line) throw error;
+  console.error(`ilson: ${line}`);
+  process.exit(1);
+}
