@@ -5,7 +5,10 @@ const project = (platform) => {
     preset: `jest-expo/${platform}`,
     setupFiles: [...setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
-    transformIgnorePatterns,
+    // The font files need the preset's asset transformer too.
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(pretendard|'),
+    ),
   };
 };
 
