@@ -5,5 +5,9 @@ import { chooseLanguage, LANGUAGES } from '../i18n';
 export function useOtherLanguage() {
   const { t, i18n } = useTranslation();
   const other = LANGUAGES.find((language) => language !== i18n.language);
-  return { name: t('settings.languageName', { lng: other }), choose: () => chooseLanguage(other) };
+  return {
+    name: t('settings.languageName', { lng: other }),
+    invitation: t('settings.useLanguage', { lng: other }),
+    choose: () => chooseLanguage(other),
+  };
 }

@@ -1,5 +1,6 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { declareLanguage } from '../device/pageLanguage';
 import { deviceStorage } from '../device/storage';
 import { strings } from './strings';
 
@@ -32,6 +33,8 @@ i18n.use(initReactI18next).init({
   // React already treats every value as text.
   interpolation: { escapeValue: false },
 });
+
+i18n.on('languageChanged', declareLanguage);
 
 export async function restoreLanguage() {
   await i18n.changeLanguage((await deviceStorage.get('language')) ?? 'ko');

@@ -14,6 +14,7 @@ export default {
       '요청, 채팅, 후기에 보이는 이름이에요.',
       'Shown on your requests, chats and reviews.',
     ],
+    example: ['예: {{value}}', 'e.g. {{value}}'],
     saved: ['저장했어요.', 'Saved.'],
   },
   settings: {
@@ -45,14 +46,15 @@ export default {
     ],
     language: ['언어', 'Language'],
     languageName: ['한국어', 'English'],
+    useLanguage: ['한국어로 바꾸기', 'Use English'],
     assistance: ['도움', 'Help'],
     account: ['계정', 'Account'],
   },
   support: {
     title: ['고객센터 문의', 'Contact support'],
     intro: [
-      '운영자가 직접 읽어요. 어떤 요청에서 무슨 일이 있었는지 적어 주시면 더 빨리 살펴볼 수 있어요.',
-      'An operator reads every inquiry. Say which request it is about and what happened.',
+      '운영자가 직접 읽어요. 앱으로는 답장을 드릴 수 없으니, 답이 필요하면 연락받을 방법도 적어 주세요.',
+      'An operator reads every inquiry. Replies do not come through the app, so say how to reach you if you need one.',
     ],
     subject: ['제목', 'Subject'],
     body: ['문의 내용', 'Message'],

@@ -23,6 +23,7 @@ export default {
       rejected: ['사유: {{reason}}', 'Reason: {{reason}}'],
     },
     regNumber: ['사업자등록번호', 'Registration number'],
+    regNumberHint: ['숫자 10자리', 'Ten digits'],
     ownerName: ['대표자 이름', 'Representative’s name'],
     openDate: ['개업일', 'Opening date'],
     openDateHint: [

@@ -13,7 +13,7 @@ export default function LanguageRow() {
       onPress={other.choose}
     >
       <Text variant="label" color="primaryDark">
-        {other.name}
+        {other.invitation}
       </Text>
     </ListRow>
   );

@@ -27,7 +27,7 @@ export default function PhoneStep({ phone, onSent }) {
             name="phone"
             label={t('signIn.phone')}
             hint={t('signIn.phoneHint')}
-            placeholder="010-1234-5678"
+            placeholder={t('account.example', { value: '010-1234-5678' })}
             icon="call-outline"
             inputMode="tel"
             autoComplete="tel"

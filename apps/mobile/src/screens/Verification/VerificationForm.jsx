@@ -34,7 +34,7 @@ export default function VerificationForm({ rejected }) {
           form={form}
           name="regNumber"
           label={t('verification.regNumber')}
-          placeholder="000-00-00000"
+          placeholder={t('verification.regNumberHint')}
           inputMode="numeric"
         />
         <FormField
@@ -49,7 +49,7 @@ export default function VerificationForm({ rejected }) {
           name="openDate"
           label={t('verification.openDate')}
           hint={t('verification.openDateHint')}
-          placeholder="20200305"
+          placeholder={t('account.example', { value: '20200305' })}
           inputMode="numeric"
         />
         <FormPhotoField
