@@ -12,4 +12,4 @@ export * from './requestInput.js';
 export * from './reviews.js';
 export * from './text.js';
 export * from './typedInput.js';
-export { clientId, token, typed, validate } from './validation.js';
+export { clientId, token, typed, validate, validateWithoutEval } from './validation.js';

@@ -1,3 +1,4 @@
+import { validateWithoutEval } from '@ilson/domain';
 import { loadAsync } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
@@ -7,6 +8,7 @@ import { restoreLanguage } from '../i18n';
 import { fontFiles } from '../theme/fonts';
 
 async function start() {
+  validateWithoutEval();
   watchConnectivity();
   const fonts = Promise.allSettled([loadAsync(fontFiles)]);
   await Promise.allSettled([session.restore(), restoreLanguage()]);
