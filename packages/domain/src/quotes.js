@@ -20,6 +20,16 @@ export function lowestPrice(quotes) {
   return prices.size > 1 ? Math.min(...prices) : null;
 }
 
+/** Sorts cost items by whether all of the quotes include them, only some, or none. */
+export function compareCostItems(costItems, quotes) {
+  const groups = { inAll: [], inSome: [], inNone: [] };
+  for (const item of costItems) {
+    const count = quotes.filter(({ includes }) => includes.includes(item.key)).length;
+    groups[count === 0 ? 'inNone' : count === quotes.length ? 'inAll' : 'inSome'].push(item);
+  }
+  return groups;
+}
+
 /** A quote may only tick the cost items of its request's subcategory. */
 export const includesProblems = (includes, { costItems }) =>
   includes.every((key) => costItems.some((item) => item.key === key))

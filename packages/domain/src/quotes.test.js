@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { lowestPrice, quoteOutcome, sortQuotes } from './quotes.js';
+import { compareCostItems, lowestPrice, quoteOutcome, sortQuotes } from './quotes.js';
 import { averageRating } from './reviews.js';
 
 const quote = (id, priceKrw, ratingAvg) => ({ id, priceKrw, pro: { ratingAvg, reviewCount: 1 } });
@@ -34,6 +34,16 @@ test('a quote stops waiting at the instant its request expires, and a hired one 
     quoteOutcome({ status: 'declined', endReason: 'other_hired' }, request, 0),
     'other_hired',
   );
+});
+
+test('cost items are told apart by who includes them', () => {
+  const [vat, ladder, parking] = ['vat', 'ladder', 'parking'].map((key) => ({ key }));
+  const offers = [{ includes: ['vat'] }, { includes: ['ladder', 'vat'] }];
+  assert.deepEqual(compareCostItems([vat, ladder, parking], offers), {
+    inAll: [vat],
+    inSome: [ladder],
+    inNone: [parking],
+  });
 });
 
 test('ratings round half up exactly', () => {

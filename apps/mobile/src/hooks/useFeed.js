@@ -69,6 +69,7 @@ export function useDropFromFeed() {
 /** Returns `setDismissed({card, filters, isDismissed})`. It shows at once, and reverts if refused. */
 export function useDismissal({ onError }) {
   const queryClient = useQueryClient();
+  const refresh = useRefresh();
   const drop = useDropFromFeed();
 
   function show({ card, filters, isDismissed }) {
@@ -81,6 +82,10 @@ export function useDismissal({ onError }) {
     // An undo must reach the server after the dismissal that it undoes.
     scope: { id: 'dismissal' },
     onMutate: show,
+    // If the filters have changed since, the pill offers the card instead.
+    onSuccess(reply, { isDismissed }) {
+      if (!isDismissed) refresh(keys.feedHead());
+    },
     onError(refusal, change) {
       // A request that is gone has no card to come back.
       if (refusal.code === 'not_found') return drop(change.card.id);

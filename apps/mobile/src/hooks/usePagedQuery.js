@@ -1,6 +1,10 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 
-const joinPages = ({ pages }) => ({ ...pages[0], items: pages.flatMap((page) => page.items) });
+function joinPages({ pages }) {
+  // An item put back into a cached page may come again with the next one.
+  const byId = new Map(pages.flatMap((page) => page.items).map((item) => [item.id, item]));
+  return { ...pages[0], items: [...byId.values()] };
+}
 
 /**
  * A `{items, nextCursor}` list, for `PagedList`. `data` is the first page with every page's items.

@@ -29,10 +29,10 @@ function koreanWon(amount) {
   return spoken.join(' ') + (amount % 1e4 ? '원' : ' 원');
 }
 
-/** For a narrow column, still exact: 355000 → "35.5만", 355500 → "355,500". */
+/** For a narrow column, still exact: 355000 → "35.5만", 355500 → "35만 5,500". */
 function briefKoreanWon(amount) {
-  if (amount < 1e4 || amount % 1000) return grouped(amount);
-  return amount >= 1e8 ? koreanWon(amount).replace(/ ?원$/, '') : `${grouped(amount / 1e4)}만`;
+  const isInTenths = amount >= 1e4 && amount < 1e8 && amount % 1000 === 0;
+  return isInTenths ? `${grouped(amount / 1e4)}만` : koreanWon(amount).replace(/ ?원$/, '');
 }
 
 function briefEnglishWon(amount) {

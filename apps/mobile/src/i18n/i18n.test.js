@@ -49,7 +49,7 @@ test('a price made brief for the comparison is never rounded', () => {
   expect(amounts.map(formatters.ko.briefWon)).toEqual([
     '9,000',
     '35.5만',
-    '355,500',
+    '35만 5,500',
     '125만',
     '125.5만',
     '1억 2,000만',

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Chip, IconTile, Row, Section, Stack, Text } from '../../components';
 import { useCatalogue } from '../../hooks/useCatalogue';
 import { layout } from '../../theme';
-import Comparison from './Comparison';
+import Comparison from './Comparison/Comparison';
 import QuoteCard from './QuoteCard';
 
 function NoQuotesYet() {

@@ -2,6 +2,7 @@ import { LIMITS, quoteOutcome, whyNot } from '@ilson/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import {
   Avatar,
   Body,
@@ -12,7 +13,6 @@ import {
   Row,
   Section,
   SendButton,
-  Stack,
   Text,
 } from '../../components';
 import QuoteSheet from '../../components/QuoteSheet/QuoteSheet';
@@ -116,10 +116,10 @@ export default function ProView({ request }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const [isQuoting, setIsQuoting] = useState(false);
+  const [sheet, setSheet] = useState(null);
   const { customer, review } = request;
   const [quote] = request.acceptances;
-  const openSheet = () => setIsQuoting(true);
+  const openSheet = () => setSheet(quote ? 'revise' : 'accept');
   const openChat = ({ threadId }) => navigation.navigate('ChatRoom', { threadId });
 
   return (
@@ -128,7 +128,7 @@ export default function ProView({ request }) {
         <Summary request={request} />
         <Row gap="md">
           <Avatar person={customer} size={40} />
-          <Stack style={[layout.fill, styles.tightLines]}>
+          <View style={layout.fill}>
             <Text variant="strong">{format.personName(customer)}</Text>
             <Text variant="meta" color="soft">
               {t('requestDetail.quoteCount', {
@@ -136,7 +136,7 @@ export default function ProView({ request }) {
                 max: LIMITS.activeQuotes,
               })}
             </Text>
-          </Stack>
+          </View>
         </Row>
         {quote && <MyQuote request={request} quote={quote} onRevise={openSheet} />}
         {review && (
@@ -160,12 +160,12 @@ export default function ProView({ request }) {
           <Accept request={request} onOpenSheet={openSheet} />
         )}
       </Footer>
-      {isQuoting && (
+      {sheet && (
         <QuoteSheet
           request={request}
           quote={quote}
-          onClose={() => setIsQuoting(false)}
-          onSent={quote ? undefined : openChat}
+          onClose={() => setSheet(null)}
+          onSent={sheet === 'accept' ? openChat : undefined}
         />
       )}
     </>

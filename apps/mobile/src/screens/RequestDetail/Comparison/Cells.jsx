@@ -1,0 +1,100 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar, Icon, Row, Text, Touchable } from '../../../components';
+import { useFormat } from '../../../hooks/useFormat';
+import styles from './Comparison.styles';
+
+// A longer price, such as 1,105,500, needs the smaller type to fit a fifth of a small phone.
+const SHORT_PRICE = 6;
+
+// The cards under the table repeat all of it at any text size.
+const CellText = (props) => <Text centered maxFontSizeMultiplier={1.3} {...props} />;
+
+const Figure = ({ isBest, children }) => (
+  <View style={[styles.figure, isBest && styles.best]}>{children}</View>
+);
+
+const inkOf = (isBest) => (isBest ? 'primaryDark' : 'text');
+
+export function Head({ pro, onPress }) {
+  const format = useFormat();
+  return (
+    <Touchable onPress={onPress} style={styles.head}>
+      <Avatar person={pro} size={40} />
+      <CellText variant="tag" numberOfLines={2}>
+        {format.personName(pro)}
+      </CellText>
+    </Touchable>
+  );
+}
+
+export function Price({ priceKrw, isBest }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (priceKrw === null) {
+    return (
+      <CellText variant="tag" color="muted">
+        {t('quotes.noPrice')}
+      </CellText>
+    );
+  }
+  const price = format.briefWon(priceKrw);
+  return (
+    <Figure isBest={isBest}>
+      <CellText variant={price.length > SHORT_PRICE ? 'tag' : 'label'} color={inkOf(isBest)}>
+        {price}
+      </CellText>
+      {isBest && (
+        <CellText variant="tag" color="primaryDark">
+          {t('quotes.lowest')}
+        </CellText>
+      )}
+    </Figure>
+  );
+}
+
+export function Score({ pro, isBest }) {
+  const { t } = useTranslation();
+  if (pro.reviewCount === 0) {
+    return (
+      <CellText variant="tag" color="muted">
+        {t('reputation.new')}
+      </CellText>
+    );
+  }
+  return (
+    <Figure isBest={isBest}>
+      <Row gap="xs">
+        <Icon name="star" size={12} color="star" />
+        <CellText variant="label" color={inkOf(isBest)}>
+          {pro.ratingAvg.toFixed(1)}
+        </CellText>
+      </Row>
+      <CellText variant="tag" color="soft">{`(${pro.reviewCount})`}</CellText>
+    </Figure>
+  );
+}
+
+export function Scope({ count, total, isBest }) {
+  return (
+    <Figure isBest={isBest}>
+      <CellText variant="label" color={inkOf(isBest)}>{`${count}/${total}`}</CellText>
+    </Figure>
+  );
+}
+
+export function Tick({ item, quote }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isIncluded = quote.includes.includes(item.key);
+  const answer = t(isIncluded ? 'deal.terms.included' : 'deal.terms.excluded');
+  const label = `${format.personName(quote.pro)}, ${format.label(item.label)}: ${answer}`;
+  return (
+    <View accessible role="img" aria-label={label}>
+      <Icon
+        name={isIncluded ? 'checkmark-circle' : 'remove'}
+        color={isIncluded ? 'primary' : 'muted'}
+      />
+    </View>
+  );
+}

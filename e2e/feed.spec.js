@@ -1,0 +1,220 @@
+import { seoulDay, shiftDay } from '@ilson/domain';
+import { expect, MAPO, MOVE_IN_CLEANING, pickPhotos, test } from './support/index.js';
+
+const HAEUNDAE = '26350';
+const BUNDANG = '41135';
+const HOME_MOVE = 'moving.home';
+
+const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+const cards = (page) => page.getByRole('article');
+const described = (label) => ({
+  description: `${label} 요청입니다. 구석구석 꼼꼼하게 부탁드립니다.`,
+});
+
+async function openFeed(open, pro) {
+  await pro.patch('/me', { lastMode: 'pro' });
+  return open(pro, '/app/feed');
+}
+
+test('check 4: feed matching', async ({ server, open }) => {
+  const customer = await server.customer();
+  await customer.postRequest();
+  await customer.postRequest({ subcategoryId: HOME_MOVE, regionCode: HAEUNDAE });
+  await customer.postRequest({ regionCode: HAEUNDAE });
+  const page = await openFeed(open, await server.pro({ regionCodes: [MAPO] }));
+
+  await expect(cards(page)).toHaveText([/입주·이사 청소.*서울 마포구.*5자리 남음/]);
+});
+
+test('check 5: unverified pro', async ({ server, open }) => {
+  await (await server.customer()).postRequest();
+  const page = await openFeed(open, await server.pro({ verified: false }));
+  await expect(page.getByRole('button', { name: /사업자등록 확인이 필요해요/ })).toBeVisible();
+
+  await cards(page).getByText('입주·이사 청소').click();
+  await button(page, '견적 보내기').click();
+  await button(page.getByRole('dialog'), '사업자등록 확인받기').click();
+
+  await expect(page).toHaveURL(/\/verification$/);
+});
+
+test('the pill announces requests, those missed offline too, and never moves the list', async ({
+  server,
+  open,
+}) => {
+  const customer = await server.customer();
+  await customer.postRequest(described('처음'));
+  const page = await openFeed(open, await server.pro());
+  await expect(cards(page)).toHaveCount(1);
+  const place = await cards(page).boundingBox();
+
+  await customer.postRequest(described('실시간'));
+  await expect(button(page, '새 요청 1건')).toBeVisible();
+
+  await page.context().setOffline(true);
+  await expect(page.getByText('오프라인이에요')).toBeVisible();
+  await customer.postRequest(described('끊긴 사이'));
+  await page.context().setOffline(false);
+  await expect(button(page, '새 요청 2건')).toBeVisible();
+  await expect(cards(page)).toHaveText([/처음/]);
+  expect(await cards(page).boundingBox()).toEqual(place);
+
+  await button(page, '새 요청 2건').click();
+  await expect(cards(page)).toHaveText([/끊긴 사이/, /실시간/, /처음/]);
+  await expect(page.getByRole('button', { name: /새 요청 \d+건/ })).toBeHidden();
+});
+
+test('"not interested" removes a card for good, unless undone', async ({ server, open }) => {
+  const [customer, pro] = [await server.customer(), await server.pro()];
+  const ids = [];
+  for (const label of ['하나', '둘', '셋'])
+    ids.unshift((await customer.postRequest(described(label))).id);
+  const page = await openFeed(open, pro);
+
+  await button(cards(page).nth(1), '관심 없음').click();
+  await expect(cards(page)).toHaveText([/셋/, /하나/]);
+  await button(page, '되돌리기').click();
+  await expect(cards(page)).toHaveText([/셋/, /둘/, /하나/]);
+
+  await button(cards(page).first(), '관심 없음').click();
+  await expect.poll(() => pro.feedIds()).toEqual(ids.slice(1));
+  await page.reload();
+  await expect(cards(page)).toHaveText([/둘/, /하나/]);
+});
+
+test('filters narrow the feed by service and date, and keep flexible requests', async ({
+  server,
+  open,
+}) => {
+  const customer = await server.customer();
+  const inDays = (days) => ({
+    scheduleType: 'date',
+    dateFrom: shiftDay(seoulDay(server.clock.now()), days),
+  });
+  await customer.postRequest({ ...described('먼 날'), ...inDays(10) });
+  await customer.postRequest({ ...described('가까운 날'), ...inDays(3) });
+  await customer.postRequest(described('아무 때'));
+  await customer.postRequest({
+    ...described('짐 옮기기'),
+    ...inDays(10),
+    subcategoryId: HOME_MOVE,
+  });
+  const page = await openFeed(
+    open,
+    await server.pro({ subcategoryIds: [MOVE_IN_CLEANING, HOME_MOVE] }),
+  );
+
+  await button(page, '모든 날짜').click();
+  await page.getByRole('radio', { name: '7일 이내' }).click();
+  await expect(cards(page)).toHaveText([/아무 때/, /가까운 날/]);
+
+  await button(page, '모든 서비스').click();
+  await page.getByRole('radio', { name: '가정 이사' }).click();
+  await expect(page.getByText('조건에 맞는 요청이 없어요')).toBeVisible();
+
+  await button(page, '필터 지우기').click();
+  await expect(cards(page)).toHaveCount(4);
+
+  await button(page, '모든 날짜').click();
+  await button(page, '달력에서 고르기').click();
+  await page.locator('[aria-current=date]').click();
+  await expect(cards(page)).toHaveText([/아무 때/]);
+});
+
+test('a stale card says why it can no longer be taken, and leaves the feed', async ({
+  server,
+  open,
+}) => {
+  const customer = await server.customer();
+  const cancelled = await customer.postRequest(described('취소될'));
+  const full = await customer.postRequest(described('가득 찰'));
+  const page = await openFeed(open, await server.pro());
+  await expect(cards(page)).toHaveCount(2);
+
+  await customer.post(`/requests/${cancelled.id}/cancel`);
+  for (let count = 0; count < 5; count++) await (await server.pro()).accept(full);
+
+  await page.getByText('가득 찰').click();
+  await expect(page.getByText('견적 5개가 모두 찼어요.')).toBeVisible();
+  await expect(button(page, '견적 보내기')).toBeHidden();
+  await button(page, '뒤로').click();
+
+  await page.getByText('취소될').click();
+  await expect(page.getByText('취소된 요청이에요.')).toBeVisible();
+  await button(page, '돌아가기').click();
+  await expect(page.getByText('지금은 맞는 요청이 없어요')).toBeVisible();
+});
+
+test('scrolling reaches every request once while others are posted', async ({ server, open }) => {
+  for (const first of [0, 8, 16]) {
+    const customer = await server.customer();
+    for (let nth = first; nth < first + 8; nth++) await customer.postRequest(described(`${nth}번`));
+  }
+  const page = await openFeed(open, await server.pro());
+  await expect(cards(page).first()).toContainText('23번');
+  await (await server.customer()).postRequest(described('뒤늦은'));
+  await expect(button(page, '새 요청 1건')).toBeVisible();
+
+  const seen = new Set();
+  await expect(async () => {
+    const labels = await page.getByText(/^\d+번 요청/).allTextContents();
+    for (const label of labels) seen.add(parseInt(label));
+    await cards(page).last().scrollIntoViewIfNeeded();
+    expect(seen.size).toBe(24);
+  }).toPass({ intervals: [200], timeout: 30_000 });
+  expect([...seen]).toEqual(Array.from({ length: 24 }, (_, index) => 23 - index));
+});
+
+test('a first pro profile leads to the feed, and a change shows there at once', async ({
+  server,
+  open,
+}) => {
+  const customer = await server.customer();
+  await customer.postRequest(described('마포'));
+  await customer.postRequest({ ...described('분당'), regionCode: BUNDANG });
+  const newcomer = await server.customer('새내기');
+  const page = await open(newcomer, '/app/pro-profile');
+  const tick = (name) => page.getByRole('checkbox', { name }).click();
+  const closeSheet = () => page.getByRole('button', { name: /선택 완료/ }).click();
+
+  await button(page, '저장하고 요청 보기').click();
+  await expect(page.getByText('꼭 필요한 항목이에요.')).toHaveCount(3);
+
+  await pickPhotos(page.getByRole('button', { name: /프로필 사진/ }));
+  await button(page, '서비스 고르기').click();
+  await tick('이사 전체');
+  await page.getByRole('textbox', { name: '서비스 검색' }).fill('입주청소');
+  await tick('입주·이사 청소');
+  await closeSheet();
+
+  await button(page, '지역 고르기').click();
+  for (const name of ['강남구', '강동구', '강북구', '강서구', '관악구', '광진구']) await tick(name);
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('5곳까지');
+  await tick('서울 전체');
+  await closeSheet();
+  await page.getByRole('textbox', { name: '경력' }).fill('3년');
+  await button(page, '저장하고 요청 보기').click();
+
+  await expect(cards(page)).toHaveText([/마포 요청/]);
+  await expect(page.getByRole('button', { name: /사업자등록 확인이 필요해요/ })).toBeVisible();
+  const saved = await newcomer.get('/me/pro-profile');
+  expect(saved).toMatchObject({
+    regionCodes: ['11'],
+    yearsExperience: 3,
+    photoKey: expect.any(String),
+  });
+  expect(saved.subcategoryIds).toEqual(
+    expect.arrayContaining([MOVE_IN_CLEANING, HOME_MOVE, 'moving.office']),
+  );
+
+  await button(page, '서비스·지역 설정').click();
+  await button(page, '서울 빼기').click();
+  await button(page, '지역 고르기').click();
+  await page.getByRole('tab', { name: '경기' }).click();
+  await tick('성남시 전체');
+  await closeSheet();
+  await button(page, '뒤로').click();
+  await page.getByRole('dialog').getByRole('button', { name: /계속/ }).click();
+  await button(page, '저장').click();
+  await expect(cards(page)).toHaveText([/분당 요청/]);
+});

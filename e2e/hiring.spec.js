@@ -1,0 +1,231 @@
+import { LIMITS } from '@ilson/domain';
+import { expect, test } from './support/index.js';
+
+const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+const field = (page, name) => page.getByRole('textbox', { name });
+const quoteOf = (page, name) => page.getByRole('article', { name });
+const shown = (page, text) => page.getByText(text).filter({ visible: true });
+const dialog = (page) => page.getByRole('dialog');
+const detailOf = (request) => `/app/requests/${request.id}`;
+
+async function say(page, text) {
+  await field(page, '메시지').fill(text);
+  await button(page, '보내기').click();
+}
+
+test('check 7: accepting', async ({ server, open }) => {
+  const [customer, pro] = [await server.customer(), await server.pro()];
+  const request = await customer.postRequest();
+  const customerPage = await open(customer, detailOf(request));
+  await expect(customerPage.getByRole('heading', { name: '받은 견적 0' })).toBeVisible();
+
+  const proPage = await open(pro, detailOf(request));
+  await button(proPage, '견적 보내기').click();
+  await field(proPage, '견적 메시지').fill('세 명이 네 시간 작업합니다.');
+  await button(proPage, '보내고 채팅 시작').click();
+  await expect(proPage).toHaveURL(/\/chats\/.+/);
+
+  await expect(customerPage.getByRole('heading', { name: '받은 견적 1' })).toBeVisible();
+  await expect(quoteOf(customerPage, '반짝 클린')).toContainText(/상담 후 결정.*세 명이 네 시간/);
+  expect((await customer.get('/notifications')).items).toMatchObject([{ type: 'quote_sent' }]);
+
+  await button(customerPage, '채팅').click();
+  await say(customerPage, '토요일도 되나요?');
+  await expect(shown(proPage, '토요일도 되나요?')).toBeVisible();
+  await say(proPage, '네, 가능합니다.');
+  await expect(shown(customerPage, '네, 가능합니다.')).toBeVisible();
+});
+
+test('check 8: hiring', async ({ server, open }) => {
+  const { customer, request } = await server.deal();
+  const rival = await server.pro({ businessName: '새집 청소' });
+  const rivalQuote = await rival.accept(request, { priceKrw: 400_000 });
+  const rivalPage = await open(rival, `/app/chats/${rivalQuote.threadId}`);
+  const page = await open(customer, detailOf(request));
+
+  await button(quoteOf(page, '반짝 클린'), '고용하기').click();
+  await expect(dialog(page)).toContainText(/반짝 클린.*입주·이사 청소.*35만 원/);
+  await button(dialog(page), '고용하기').click();
+
+  await expect(page.getByText('진행 중', { exact: true })).toBeInViewport();
+  await expect(page.getByRole('button', { name: /새집 청소.*다른 전문가 고용/ })).toBeVisible();
+  await expect(rivalPage.getByText(/다른 전문가를 고용/).first()).toBeVisible();
+  expect((await rival.get(`/requests/${request.id}`)).acceptances).toMatchObject([
+    { status: 'declined' },
+  ]);
+
+  await rivalPage.goto('/app/jobs');
+  await expect(rivalPage.getByRole('article')).toHaveText([/다른 전문가 고용.*40만 원/]);
+});
+
+test('five quotes compare side by side, sort, and can be declined', async ({ server, open }) => {
+  const customer = await server.customer();
+  const request = await customer.postRequest();
+  const rated = await server.pro({ businessName: '라' });
+  const past = await server.deal('completed', { pro: rated });
+  await past.customer.post(`/requests/${past.request.id}/review`, {
+    stars: 5,
+    text: '정말 꼼꼼하게 해 주셨어요.',
+  });
+  await rated.accept(request, { priceKrw: 420_000, includes: ['vat'] });
+  for (const [businessName, priceKrw] of [
+    ['마', null],
+    ['나', 355_000],
+    ['가', 290_000],
+    ['다', 380_000],
+  ]) {
+    await (await server.pro({ businessName })).accept(request, { priceKrw });
+  }
+  const page = await open(customer, detailOf(request), { viewport: { width: 320, height: 568 } });
+  const table = page.getByRole('table', { name: '견적 비교' });
+  const prices = table.getByRole('row').filter({ hasText: '예상 금액' }).getByRole('cell');
+
+  await expect(prices).toHaveText(['29만최저가', '35.5만', '38만', '42만', '상담 후 결정']);
+  await expect(prices.last()).toBeInViewport({ ratio: 1 });
+  await expect(table.getByRole('img', { name: /: 포함$/ })).toHaveAccessibleName(
+    '라, 부가세: 포함',
+  );
+
+  await page.getByRole('radio', { name: '평점순' }).click();
+  await expect(prices).toHaveText(['42만', '29만최저가', '35.5만', '38만', '상담 후 결정']);
+
+  await button(table, '가').click();
+  await expect(quoteOf(page, '가')).toBeInViewport({ ratio: 0.9 });
+  await button(quoteOf(page, '가'), '거절').click();
+  await button(dialog(page), '거절하기').click();
+  await expect(prices).toHaveText(['42만', '35.5만최저가', '38만', '상담 후 결정']);
+
+  await quoteOf(page, '라')
+    .getByRole('button', { name: /후기 1개/ })
+    .click();
+  await expect(page.getByText('정말 꼼꼼하게 해 주셨어요.')).toBeVisible();
+  await button(page, '전문가 신고하기').click();
+  await expect(page).toHaveURL(`/app/report/user/${rated.id}`);
+});
+
+test('a quote revised behind the hire dialog is not hired unseen', async ({ server, open }) => {
+  const { customer, pro, request } = await server.deal();
+  const page = await open(customer, detailOf(request));
+  await button(page, '고용하기').click();
+
+  const proPage = await open(pro, detailOf(request));
+  await button(proPage, '견적 수정').click();
+  await field(proPage, '예상 금액').fill('45만');
+  await expect(dialog(proPage)).toContainText('45만 원');
+  await proPage.getByRole('checkbox', { name: '부가세' }).click();
+  await button(proPage, '수정한 견적 보내기').click();
+
+  await expect(page.getByText('45만 원', { exact: true })).toBeVisible();
+  await expect(dialog(page)).toContainText('35만 원');
+  await button(dialog(page), '고용하기').click();
+  await expect(dialog(page)).toContainText('전문가가 방금 견적을 바꿨어요');
+  await button(dialog(page), '닫기').click();
+
+  await button(page, '고용하기').click();
+  await expect(dialog(page)).toContainText(/포함부가세.*45만 원/);
+  await button(dialog(page), '고용하기').click();
+  await expect(proPage.getByText('이 견적으로 고용됐어요')).toBeVisible();
+  await expect(button(proPage, '견적 수정')).toBeHidden();
+});
+
+test('hiring a pro who was just suspended is refused with the reason', async ({ server, open }) => {
+  const { customer, pro, request } = await server.deal();
+  // With a socket that stays silent, only the refusal can bring the screen up to date.
+  const page = await open(customer, '/health');
+  await page.routeWebSocket(/socket\.io/, () => {});
+  await page.goto(detailOf(request));
+  await expect(button(page, '고용하기')).toBeVisible();
+  await server.suspend(pro);
+
+  await button(page, '고용하기').click();
+  await button(dialog(page), '고용하기').click();
+  await expect(dialog(page)).toContainText('이 전문가는 지금 일을 맡을 수 없어요.');
+  await button(dialog(page), '닫기').click();
+  await expect(page.getByRole('heading', { name: '받은 견적 0' })).toBeVisible();
+});
+
+test('a note can end in 풋 at the limit, and is never lost unasked', async ({ server, open }) => {
+  const [customer, pro] = [await server.customer(), await server.pro()];
+  const request = await customer.postRequest();
+  const page = await open(pro, detailOf(request));
+  await button(page, '견적 보내기').click();
+  const note = field(page, '견적 메시지');
+  const opening = '가'.repeat(LIMITS.quoteNote.max - 1);
+
+  await note.fill(`${opening}나다`);
+  await field(page, '예상 금액').fill('30~40만');
+  await button(page, '보내고 채팅 시작').click();
+  await expect(dialog(page).getByRole('alert')).toHaveText([/금액 하나만/, /300자까지/]);
+  await field(page, '예상 금액').fill('350,000원');
+
+  await note.fill(opening);
+  const keyboard = await page.context().newCDPSession(page);
+  for (const text of ['ㅍ', '푸', '풋']) {
+    await keyboard.send('Input.imeSetComposition', { text, selectionStart: 1, selectionEnd: 1 });
+  }
+  await keyboard.send('Input.insertText', { text: '풋' });
+  await expect(page.getByText('300/300')).toBeVisible();
+
+  await button(dialog(page), '닫기').click();
+  await button(page, '계속 쓰기').click();
+  await button(page, '보내고 채팅 시작').click();
+  await expect(page).toHaveURL(/\/chats\/.+/);
+  expect((await customer.get(`/requests/${request.id}`)).acceptances).toMatchObject([
+    { note: `${opening}풋`, priceKrw: 350_000 },
+  ]);
+});
+
+test('a quote edited after its reply was lost arrives once, as edited', async ({
+  server,
+  open,
+}) => {
+  const [customer, pro] = [await server.customer(), await server.pro()];
+  const request = await customer.postRequest();
+  const page = await open(pro, detailOf(request));
+  const loseReply = (route) => route.fetch().then(() => route.abort());
+  await page.route('**/acceptances', loseReply, { times: 1 });
+
+  await button(page, '견적 보내기').click();
+  await field(page, '견적 메시지').fill('처음 쓴 내용');
+  await button(page, '보내고 채팅 시작').click();
+  await expect(dialog(page)).toContainText('서버에 연결하지 못했어요');
+  await field(page, '견적 메시지').fill('고쳐 쓴 내용');
+  await button(page, '보내고 채팅 시작').click();
+
+  await expect(page).toHaveURL(/\/chats\/.+/);
+  expect((await customer.get(`/requests/${request.id}`)).acceptances).toMatchObject([
+    { note: '고쳐 쓴 내용' },
+  ]);
+});
+
+test('a pro is told before withdrawing that they cannot quote again', async ({ server, open }) => {
+  const { pro, request } = await server.deal();
+  const page = await open(pro, detailOf(request));
+
+  await button(page, '철회하기').click();
+  await expect(dialog(page)).toContainText('다시 견적을 보낼 수 없어요');
+  await button(dialog(page), '철회하기').click();
+
+  await expect(page.getByText('철회한 요청에는 다시 견적을 보낼 수 없어요.')).toBeVisible();
+  await expect(page.getByRole('button', { name: /견적 (보내기|수정)/ })).toBeHidden();
+  await button(page, '뒤로').click();
+  await page.getByRole('tab', { name: '내 작업' }).click();
+  await expect(page.getByRole('article')).toHaveText([/견적 철회/]);
+});
+
+test('an expired request ends its quotes and offers to post again', async ({
+  server,
+  open,
+  passTime,
+}) => {
+  const { customer, request } = await server.deal();
+  const page = await open(customer, detailOf(request));
+  await expect(button(page, '고용하기')).toBeVisible();
+
+  await passTime(LIMITS.requestLifeMs);
+
+  await expect(page.getByRole('listitem')).toHaveText([/요청 등록/, /첫 견적 도착/, /기간 만료/]);
+  await expect(button(page, '고용하기')).toBeHidden();
+  await button(page, '다시 요청하기').click();
+  await expect(page).toHaveURL(/\/new-request/);
+});
