@@ -1,9 +1,6 @@
 #!/usr/bin/env node
 import { parseArgs } from 'node:util';
-import { backup, restore } from './commands/backup.js';
 import { explainFailure } from './commands/failures.js';
-import { setOperator } from './commands/operator.js';
-import { serve } from './commands/serve.js';
 import { readSettings, SetupError } from './settings.js';
 
 const HELP = `Usage: ilson COMMAND [--demo]
@@ -21,15 +18,19 @@ SMS_GATEWAY_TOKEN, TRUST_PROXY, RATE_LIMIT_SCALE and LOG_LEVEL.`;
 
 const OPTIONS = { demo: { type: 'boolean' }, help: { type: 'boolean', short: 'h' } };
 
-/** The command that these words name, as a function of the settings. */
-function chooseCommand([name, ...words]) {
+/** Each command is loaded when it is asked for, so that a backup need not load the server. */
+async function runCommand([name, ...words], settings) {
   const [first, ...rest] = words;
-  if (name === 'serve' && words.length === 0) return serve;
-  if (name === 'backup' && words.length === 1) return (settings) => backup(settings, first);
-  if (name === 'restore' && words.length === 1) return (settings) => restore(settings, first);
+  if (name === 'serve' && words.length === 0) {
+    return (await import('./commands/serve.js')).serve(settings);
+  }
+  if (['backup', 'restore'].includes(name) && words.length === 1) {
+    return (await import('./commands/backup.js'))[name](settings, first);
+  }
   if (name === 'operator' && ['grant', 'revoke'].includes(first) && rest.length > 0) {
+    const { setOperator } = await import('./commands/operator.js');
     // A number typed with spaces arrives as several words.
-    return (settings) => setOperator(settings, rest.join(' '), first === 'grant');
+    return setOperator(settings, rest.join(' '), first === 'grant');
   }
   throw new SetupError(
     'Expected serve, operator grant|revoke PHONE, backup DIR or restore DIR. See `ilson --help`.',
@@ -39,7 +40,7 @@ function chooseCommand([name, ...words]) {
 try {
   const { values, positionals } = parseArgs({ options: OPTIONS, allowPositionals: true });
   if (values.help || positionals.length === 0) console.log(HELP);
-  else await chooseCommand(positionals)(readSettings(process.env, { demo: values.demo }));
+  else await runCommand(positionals, readSettings(process.env, { demo: values.demo }));
 } catch (error) {
   const line = explainFailure(error);
   if (!line) throw error;

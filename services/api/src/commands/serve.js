@@ -20,6 +20,8 @@ function drainOnSignal(app) {
       app.log.error('Stopped with requests still unfinished');
       process.exit(1);
     }, DRAIN_LIMIT_MS).unref();
+    // Node closes only the connections that are idle now. A proxy would keep the rest open.
+    setInterval(() => app.server.closeIdleConnections(), 50).unref();
     await app.close();
   }
   process.on('SIGTERM', drain).on('SIGINT', drain);
