@@ -91,6 +91,14 @@ function asUser(client, { id, phone }) {
       post(`/requests/${request.id}/acceptances`, { note: '견적 드립니다.', ...terms }),
     hire: ({ id: acceptanceId, requestId, revision }) =>
       post(`/requests/${requestId}/hire`, { acceptanceId, revision }),
+    messages: async (threadId) =>
+      (await client.get(`/threads/${threadId}/messages?limit=100`)).items,
+    /** The types of the notifications about one request or thread, newest first. */
+    async toldAbout(id) {
+      const { items } = await client.get('/notifications?limit=100');
+      return items.filter(({ subjectId }) => subjectId === id).map(({ type }) => type);
+    },
+    canSee: async (photoKey) => (await client.call('GET', `/media/${photoKey}`)).status === 200,
     report: (targetType, targetId) => post('/reports', { targetType, targetId, reason: 'abuse' }),
     feedIds: async (query = '') =>
       (await client.get(`/feed?${query}`)).items.map((card) => card.id),

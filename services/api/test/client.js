@@ -5,6 +5,7 @@ import { REFUSALS } from '@ilson/domain';
 import { io } from 'socket.io-client';
 
 const WAIT_LIMIT_MS = 20_000;
+const JSON_TYPE = { 'content-type': 'application/json' };
 
 /** A socket that keeps what it hears. Rejects with the reason if the handshake is refused. */
 async function connectSocket(server, options) {
@@ -53,7 +54,8 @@ async function connectSocket(server, options) {
 }
 
 /**
- * `call(method, url, body?)` resolves to `{status, body, headers}`, whatever the status.
+ * A caller of the server at `server.url`.
+ * `call(method, url, body?, headers?)` resolves to `{status, body, headers}`, whatever the status.
  * `get`, `post`, `put`, `patch` and `delete` resolve to the body, and reject with an error that has
  * the `status` and `body` when the call is refused.
  */
@@ -61,15 +63,16 @@ export function createClient(server, token) {
   const authorization = token ? { authorization: `Bearer ${token}` } : {};
 
   async function call(method, url, payload, headers) {
-    const reply = await server.app.inject({
+    const isRaw =
+      payload === undefined || typeof payload === 'string' || payload instanceof FormData;
+    const reply = await fetch(server.url + url, {
       method,
-      url,
-      payload,
-      headers: { ...authorization, ...headers },
+      body: isRaw ? payload : JSON.stringify(payload),
+      headers: { ...authorization, ...(!isRaw && JSON_TYPE), ...headers },
     });
-    const isJson = /json/.test(reply.headers['content-type']) && !reply.headers['content-encoding'];
-    const body = isJson ? reply.json() : reply.rawPayload;
-    return { status: reply.statusCode, body, headers: reply.headers };
+    const isJson = /json/.test(reply.headers.get('content-type'));
+    const body = isJson ? await reply.json() : Buffer.from(await reply.arrayBuffer());
+    return { status: reply.status, body, headers: Object.fromEntries(reply.headers) };
   }
 
   const expecting = (method) => async (url, payload) => {
@@ -87,6 +90,17 @@ export function createClient(server, token) {
     put: expecting('PUT'),
     patch: expecting('PATCH'),
     delete: expecting('DELETE'),
+    /** Every item of a paged list, fetched `limit` at a time. */
+    async getAll(url, limit = 2) {
+      const items = [];
+      const first = `${url}${url.includes('?') ? '&' : '?'}limit=${limit}`;
+      for (let next = first; next;) {
+        const page = await expecting('GET')(next);
+        items.push(...page.items);
+        next = page.nextCursor && `${first}&cursor=${page.nextCursor}`;
+      }
+      return items;
+    },
     connect: (options = { extraHeaders: authorization }) => connectSocket(server, options),
   };
 }
@@ -94,3 +108,11 @@ export function createClient(server, token) {
 /** Asserts that a call such as `user.post(…)` is refused with this code, at this field if any. */
 export const assertRefused = (call, error, field) =>
   assert.rejects(call, { status: REFUSALS[error], body: field ? { error, field } : { error } });
+
+export const idsOf = (items) => items.map(({ id }) => id);
+
+/** Asserts that `actual` has these properties, whatever else it has. */
+export function assertHas(actual, expected) {
+  const shown = Object.fromEntries(Object.keys(expected).map((key) => [key, actual[key]]));
+  assert.deepEqual(shown, expected);
+}
