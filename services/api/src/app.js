@@ -19,13 +19,14 @@ import { createServices } from './services/index.js';
 const EVERY_TEN_SECONDS = '*/10 * * * * *';
 // Long enough for a 10 MB photo on a weak signal.
 const REQUEST_TIMEOUT_MS = 180_000;
+// PostgreSQL's errors quote rows and carry their client; the upload parser traces every header.
+const NEVER_LOGGED = ['err.detail', 'err.client', 'busboyOptions'];
 
 function createServer({ logLevel, trustProxy }) {
   const processTag = randomBytes(3).toString('hex');
   let requestCount = 0;
   const app = Fastify({
-    // PostgreSQL's errors quote the values of a row, and pg hangs its client on them.
-    logger: { level: logLevel, redact: { paths: ['err.detail', 'err.client'], remove: true } },
+    logger: { level: logLevel, redact: { paths: NEVER_LOGGED, remove: true } },
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => `${processTag}-${++requestCount}`,
     trustProxy,

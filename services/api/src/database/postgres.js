@@ -10,8 +10,8 @@ const CONNECT_TIMEOUT_MS = 5000;
 const QUERY_TIMEOUT_MS = 15_000;
 const DEADLOCK = '40P01';
 const MAX_ATTEMPTS = 5;
-// The SQLSTATE classes for a broken connection, exhausted resources and a server shutting down.
-const OUTAGE = /^(08|53|57|58)/;
+// The SQLSTATEs of a server that is unreachable, read-only, exhausted or shutting down.
+const OUTAGE = /^(08|25006|28|3D|53|57|58)/;
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -37,8 +37,7 @@ async function send(client, request) {
   try {
     return await client.query(request);
   } catch (error) {
-    const isAboutTheQuery =
-      error instanceof pg.DatabaseError && error.severity === 'ERROR' && !OUTAGE.test(error.code);
+    const isAboutTheQuery = error instanceof pg.DatabaseError && !OUTAGE.test(error.code);
     throw isAboutTheQuery ? error : unavailable(error);
   }
 }

@@ -15,14 +15,23 @@ const JPEG = {
   response: { 200: { description: 'The photo', content: { 'image/jpeg': { schema: binary } } } },
 };
 
+// A key's photo never changes, but who may see it does, and one browser has many users.
+const KEEP_FOR_A_DAY = { 'cache-control': 'private, max-age=86400', vary: 'authorization, origin' };
+const DO_NOT_KEEP = { 'cache-control': 'no-store' };
+
+const refusalAtFile = (code) => new Refusal(code, { field: 'file' });
+
+function refuseUnreadable(error) {
+  throw refusalAtFile(error.statusCode === 413 ? 'too_large' : 'invalid');
+}
+
 async function readUpload(request) {
-  try {
-    const part = request.isMultipart() && (await request.file());
-    if (part?.fieldname === 'file') return await part.toBuffer();
-  } catch (error) {
-    throw new Refusal(error.statusCode === 413 ? 'too_large' : 'invalid', { field: 'file' });
-  }
-  throw new Refusal('required', { field: 'file' });
+  const part = request.isMultipart() && (await request.file().catch(refuseUnreadable));
+  if (part?.fieldname !== 'file') throw refusalAtFile('required');
+  const bytes = await part.toBuffer().catch(refuseUnreadable);
+  // toBuffer misses the cut when the limit falls between two chunks.
+  if (part.file.truncated) throw refusalAtFile('too_large');
+  return bytes;
 }
 
 export async function mediaRoutes(app) {
@@ -53,10 +62,11 @@ export async function mediaRoutes(app) {
       schema: JPEG,
     },
     async ({ user, params, query }, reply) => {
-      const jpeg = await media.read(user, params.key, query.size);
-      // A key's photo never changes, but who may see it does, and one browser has many users.
-      reply.headers({ 'cache-control': 'private, max-age=86400', vary: 'authorization, origin' });
-      return reply.type('image/jpeg').send(jpeg);
+      const { jpeg, mayBeKept } = await media.read(user, params.key, query.size);
+      return reply
+        .headers(mayBeKept ? KEEP_FOR_A_DAY : DO_NOT_KEEP)
+        .type('image/jpeg')
+        .send(jpeg);
     },
   );
 }

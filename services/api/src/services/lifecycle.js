@@ -5,7 +5,7 @@ import { insertQuote, updateQuote } from '../models/quotes.js';
 import { lockThread, scheduleClosing } from '../models/threads.js';
 import { appendMessage, closingTimeOf, endThread, nameOn, openThread } from './conversation.js';
 import { changeRequest } from './listings.js';
-import { lockDeal } from './requestAccess.js';
+import { findDeal, lockDeal } from './requestAccess.js';
 
 const SYSTEM = { role: 'system', actor: null };
 
@@ -125,8 +125,9 @@ export async function makeMove(tx, action, deal, mover, terms = {}) {
     const ids = quotes.map((quote) => quote.threadId);
     await scheduleClosing(tx, { ids, closesAt: closingTimeOf(request) });
   }
-  if (changes.status === 'completed') await countCompletedJob(tx, { proId: request.hiredProId });
-  return { request, quotes };
+  if (changes.status !== 'completed') return { request, quotes };
+  await countCompletedJob(tx, { proId: request.hiredProId });
+  return findDeal(tx, request.id);
 }
 
 const notifyCustomer = (tx, request, mover, event) =>

@@ -1,4 +1,3 @@
-import { Refusal } from '@ilson/domain';
 import { newId } from '../models/ids.js';
 import { findMessage } from '../models/messages.js';
 import {
@@ -14,6 +13,7 @@ import { UNUSED_PHOTO_LIFE_MS } from './attachments.js';
 import { sideOf } from './conversation.js';
 import { findDeal, whyUnreadable } from './requestAccess.js';
 import { isOperator } from './standing.js';
+import { found } from './transactions.js';
 
 /** Who may read a photo, for each kind of thing that it can be attached to. */
 const MAY_READ = {
@@ -28,12 +28,12 @@ const MAY_READ = {
   },
 };
 
-async function mayRead(tx, user, key, now) {
+async function mayRead(tx, user, { key, uploaderId }, now) {
   const uses = await listUses(tx, { key });
   for (const { kind, subjectId } of uses) {
     if (await MAY_READ[kind]({ tx, user, subjectId, now })) return true;
   }
-  return uses.length === 0 && (await findPhoto(tx, { key }))?.uploaderId === user.id;
+  return uses.length === 0 && uploaderId === user.id;
 }
 
 export function createMediaService({ database, clock, act, transact, photoStore }) {
@@ -50,10 +50,14 @@ export function createMediaService({ database, clock, act, transact, photoStore 
       return { key, width, height };
     },
 
+    /** No device should keep a certificate, or an upload that may yet become one. */
     async read(user, key, size) {
-      const isReadable = await database.read((tx) => mayRead(tx, user, key, clock.now()));
-      if (!isReadable) throw new Refusal('not_found');
-      return photoStore.read(key, size);
+      const { purpose } = await database.read(async (tx) => {
+        const photo = found(await findPhoto(tx, { key }));
+        found(await mayRead(tx, user, photo, clock.now()));
+        return photo;
+      });
+      return { jpeg: await photoStore.read(key, size), mayBeKept: purpose === 'shown' };
     },
 
     /** Deletes up to `limit` photos that have gone unused, and resolves to how many were due. */
