@@ -13,7 +13,9 @@ async function connectSocket(server, options) {
   server.sockets.add(socket);
   const heard = [];
   socket.onAny((name, payload) => heard.push({ name, payload }));
-  await new Promise((resolve, reject) => socket.on('connect', resolve).on('connect_error', reject));
+  await new Promise((resolve, reject) =>
+    socket.on('connect', resolve).on('connect_error', reject).on('disconnect', reject),
+  );
 
   const all = (name) => heard.filter((event) => event.name === name).map(({ payload }) => payload);
   const ask = (name, payload) => socket.timeout(WAIT_LIMIT_MS).emitWithAck(name, payload);

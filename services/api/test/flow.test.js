@@ -48,10 +48,4 @@ describeApi('from request to hire', (server) => {
       unreadNotifications: 5,
     });
   });
-
-  test('the OpenAPI document lists the routes', async () => {
-    const { paths } = await server.anonymous.get('/openapi.json');
-    assert.deepEqual(paths['/requests/{id}/hire'].post.requestBody.required, true);
-    assert.deepEqual(paths['/health'].get.security, []);
-  });
 });

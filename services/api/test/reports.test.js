@@ -1,0 +1,115 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { assertHas, assertRefused } from './client.js';
+import { describeApi } from './harness.js';
+
+describeApi('reports', (server) => {
+  const reportBy = (count, targetType, targetId) =>
+    Promise.all(
+      Array.from({ length: count }, async () =>
+        (await server.customer()).report(targetType, targetId),
+      ),
+    );
+
+  async function casesOn(id) {
+    const queue = await (await server.operator()).getAll('/operator/reports');
+    return queue.filter(({ targetId }) => targetId === id);
+  }
+
+  test('nobody reports twice, or themselves, or nothing', async () => {
+    const { customer, pro, request } = await server.deal();
+    await pro.report('request', request.id);
+    await assertRefused(pro.report('request', request.id), 'already_reported');
+    await assertRefused(customer.report('request', request.id), 'own_case');
+    await assertRefused(pro.report('user', pro.id), 'own_case');
+    await assertRefused(pro.report('message', request.id), 'not_found');
+  });
+
+  test('three reports hide a message everywhere, and dismissal restores it', async () => {
+    const { customer, pro, threadId } = await server.deal();
+    const socket = await customer.connect();
+    const { id } = await (await pro.connect()).say(threadId, '심한 말');
+    const thread = () => customer.get(`/threads/${threadId}`);
+    const before = await thread();
+
+    const receipts = await reportBy(2, 'message', id);
+    assert.ok(!JSON.stringify(receipts).includes('심한 말'));
+    assert.deepEqual(await thread(), before);
+    await customer.report('message', id);
+    const hidden = await thread();
+    assertHas(hidden, { hiddenSeqs: [2], unreadCount: 1 });
+    assertHas(hidden.lastMessage, { seq: 2, hidden: true, body: null });
+    assert.deepEqual((await pro.messages(threadId))[1], hidden.lastMessage);
+
+    const [queued, ...more] = await casesOn(id);
+    assertHas(queued, { hidden: true, snapshot: { text: '심한 말', imageKey: null } });
+    assert.deepEqual([queued.author.id, queued.reports.length, more], [pro.id, 3, []]);
+
+    await server.moderate('message', id, 'dismiss');
+    assert.deepEqual([await thread(), await casesOn(id)], [before, []]);
+    const events = (await socket.heard('message.hidden')).map(({ message }) => message);
+    assert.deepEqual(events, [hidden.lastMessage, before.lastMessage]);
+  });
+
+  test('hiding a quote’s message hides its note everywhere', async () => {
+    const { customer, pro, request, quote, threadId } = await server.deal();
+    const [{ id }] = await customer.messages(threadId);
+    const revise = (priceKrw) => pro.patch(`/acceptances/${quote.id}`, { priceKrw });
+    const urls = [`/requests/${request.id}`, '/threads', `/threads/${threadId}/messages`];
+    const showsNote = (url) =>
+      customer.get(url).then((body) => JSON.stringify(body).includes(quote.note));
+    await revise(1000);
+    await reportBy(3, 'message', id);
+    const socket = await customer.connect();
+    assert.equal((await revise(2000)).note, null);
+    assertHas((await socket.waitFor('message.new')).params, { note: null, priceKrw: 2000 });
+    assert.deepEqual(await Promise.all(urls.map(showsNote)), [false, false, false]);
+    await server.moderate('message', id, 'dismiss');
+    assert.deepEqual(await Promise.all(urls.map(showsNote)), [true, true, true]);
+  });
+
+  test('a hidden request leaves the feeds, and refuses accept and hire', async () => {
+    const { customer, pro, request, quote } = await server.deal();
+    const [url, late] = [`/requests/${request.id}`, await server.pro()];
+    await reportBy(3, 'request', request.id);
+    assert.ok(!(await late.feedIds()).includes(request.id));
+    await assertRefused(late.get(url), 'request_hidden');
+    await assertRefused(late.accept(request), 'request_hidden');
+    await assertRefused(customer.hire(quote), 'request_hidden');
+    for (const user of [customer, pro]) assert.equal((await user.get(url)).hidden, true);
+    await server.moderate('request', request.id, 'dismiss');
+    assert.ok((await late.feedIds()).includes(request.id));
+    await customer.hire(quote);
+  });
+
+  test('what an operator hid stays hidden when a later report is dismissed', async () => {
+    const { customer, request } = await server.deal();
+    const { id } = await server.moderate('request', request.id, 'hide');
+    await server.moderate('request', request.id, 'dismiss');
+    assert.equal((await customer.get(`/requests/${request.id}`)).hidden, true);
+    const again = (await server.operator()).post(`/operator/reports/${id}/resolve`, {
+      action: 'dismiss',
+    });
+    await assertRefused(again, 'already_decided');
+  });
+
+  test('suspending an author hides what was reported', async () => {
+    const { customer, pro, threadId } = await server.deal();
+    const { id } = await (await pro.connect()).say(threadId, '심한 말');
+    await server.moderate('message', id, 'suspend');
+    assert.equal((await pro.get('/me')).status, 'suspended');
+    assertHas((await customer.messages(threadId))[1], { hidden: true, body: null });
+  });
+
+  test('reports alone never suspend, and an operator does not judge themselves', async () => {
+    const accused = await server.newOperator();
+    const [{ id }] = await reportBy(3, 'user', accused.id);
+    assert.equal((await accused.get('/me')).status, 'active');
+    const resolve = (operator, action) =>
+      operator.post(`/operator/reports/${id}/resolve`, { action });
+    await assertRefused(resolve(accused, 'dismiss'), 'own_case');
+    await assertRefused(resolve(await server.operator(), 'hide'), 'unknown_option', 'action');
+    await resolve(await server.operator(), 'suspend');
+    await assertRefused(accused.get('/operator/reports'), 'suspended');
+  });
+});

@@ -1,0 +1,76 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { verificationBody } from './cast.js';
+import { assertHas, assertRefused } from './client.js';
+import { describeApi } from './harness.js';
+
+const submit = async (user, changes) =>
+  user.post('/verifications', await verificationBody(user, changes));
+
+describeApi('business verification', (server) => {
+  const statusOf = async (pro) => (await pro.get('/me/pro-profile')).verification;
+
+  test('a submission is checked, and taken as people type it', async () => {
+    const pro = await server.pro({ verified: false });
+    await assertRefused(pro.get('/verifications/me'), 'not_found');
+    for (const regNumber of ['123-45-67890', '000-00-00000']) {
+      await assertRefused(submit(pro, { regNumber }), 'reg_number_checksum', 'regNumber');
+    }
+    await assertRefused(submit(pro, { openDate: '2030-03-05' }), 'date_in_future', 'openDate');
+    await assertRefused(submit(await server.customer()), 'profile_required');
+
+    const pending = await submit(pro, { regNumber: '123-45-67891', openDate: '2030. 3. 4.' });
+    assertHas(pending, { regNumber: '1234567891', openDate: '2030-03-04', status: 'pending' });
+    assert.deepEqual(await pro.get('/verifications/me'), pending);
+    await assertRefused(submit(pro), 'verification_pending');
+  });
+
+  test('a rejection gives its reason, and a new submission replaces it', async () => {
+    const [pro, operator] = [await server.pro({ verified: false }), await server.operator()];
+    const decide = ({ id }, verdict, body) =>
+      operator.post(`/operator/verifications/${id}/${verdict}`, body);
+    const first = await submit(pro);
+    await assertRefused(decide(first, 'reject'), 'required', 'reason');
+    await decide(first, 'reject', { reason: '사진이 흐려요' });
+    assertHas(await pro.get('/verifications/me'), {
+      status: 'rejected',
+      rejectReason: '사진이 흐려요',
+    });
+    await assertRefused(decide(first, 'approve'), 'already_decided');
+
+    const second = await submit(pro, { certImageKey: first.certImageKey });
+    assert.equal(await statusOf(pro), 'pending');
+    await assertRefused(decide(first, 'approve'), 'not_found');
+    assert.equal(await operator.canSee(second.certImageKey), true);
+    await decide(second, 'approve');
+    assert.equal(await statusOf(pro), 'approved');
+    assert.deepEqual(await pro.toldAbout(first.id), ['verification_rejected']);
+    assert.deepEqual(await pro.toldAbout(second.id), ['verification_approved']);
+    await assertRefused(submit(pro), 'already_verified');
+  });
+
+  test('the queue flags a number that another account has used, even a deleted one', async () => {
+    const earlier = await server.pro();
+    const { regNumber } = await earlier.get('/verifications/me');
+    await earlier.delete('/me');
+    const copied = await submit(await server.pro({ verified: false }), { regNumber });
+    const fresh = await submit(await server.pro({ verified: false }));
+    const queue = await (await server.operator()).getAll('/operator/verifications');
+    assert.deepEqual(
+      queue.slice(-2).map(({ id, numberUsedByOthers }) => [id, numberUsedByOthers]),
+      [
+        [copied.id, true],
+        [fresh.id, false],
+      ],
+    );
+  });
+
+  test('an operator does not decide their own certificate', async () => {
+    const pro = await server.pro({ verified: false });
+    await server.services.auth.setOperator(pro.phone, true);
+    const { id } = await submit(pro);
+    await assertRefused(pro.post(`/operator/verifications/${id}/approve`), 'own_case');
+    await server.services.auth.setOperator(pro.phone, false);
+    await assertRefused(pro.get('/operator/verifications'), 'operator_only');
+  });
+});
