@@ -49,11 +49,6 @@ export function createConnection(socket, { onSignedOut, ackTimeoutMs = 10_000 })
       return () => socket.off(event, listener);
     },
 
-    /** Sends an event that needs no answer, if the server can hear it now. */
-    tell(event, payload) {
-      if (socket.connected) socket.emit(event, payload);
-    },
-
     /** Resolves to the acknowledgement. Rejects with a `Refusal`: the server's, or `unreachable`. */
     async ask(event, payload) {
       if (!isOpen) throw new Refusal('unreachable');

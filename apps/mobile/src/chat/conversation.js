@@ -1,5 +1,6 @@
 import { isFinalRefusal } from '@ilson/domain';
 import { censor, cursorOf, hasGap, hideWhere, isRestored, merge, replace } from './merge.js';
+import { createReadMarker } from './readMarker.js';
 import { createStore } from './store.js';
 import { takeTurns } from './turns.js';
 
@@ -31,7 +32,6 @@ export function createConversation(threadId, options) {
   let nextCatchUp = null;
   let retryTimer;
   let watchers = 0;
-  let seenSeq = 0;
 
   function update(changes = {}) {
     const next = { ...store.get(), ...changes };
@@ -45,11 +45,13 @@ export function createConversation(threadId, options) {
     if (upTo > (readSeqs[readerId] ?? 0)) update({ readSeqs: { ...readSeqs, [readerId]: upTo } });
   }
 
-  function reportRead() {
-    if (seenSeq > (store.get().readSeqs[userId] ?? 0)) {
-      connection.tell('message.read', { threadId, upTo: seenSeq });
-    }
-  }
+  const marker = createReadMarker({
+    connection,
+    threadId,
+    retryPauseMs,
+    stored: () => store.get().readSeqs[userId] ?? 0,
+    onStored: (upTo) => noteRead(userId, upTo),
+  });
 
   const fetchPage = (query) => server.fetchMessages(threadId, { limit: PAGE_SIZE, ...query });
 
@@ -61,7 +63,7 @@ export function createConversation(threadId, options) {
       // The overlap of one shows whether this is still the same history. A backup may be restored.
       const { items, hasMore } = await fetchPage({ after: cursor - 1, limit: CATCH_UP_LIMIT });
       if (items[0]?.id !== id) {
-        seenSeq = 0;
+        marker.forget();
         update(NOTHING_HELD);
       } else if (!hasMore) return (messages) => merge(messages, items);
     }
@@ -121,7 +123,7 @@ export function createConversation(threadId, options) {
     },
 
     reconnected() {
-      reportRead();
+      marker.report();
       catchUp();
     },
 
@@ -147,8 +149,11 @@ export function createConversation(threadId, options) {
 
     /** The user has seen everything up to the cursor. The server hears now, or on reconnecting. */
     markRead() {
-      seenSeq = Math.max(seenSeq, cursorOf(held()));
-      reportRead();
+      const readSeq = store.get().readSeqs[userId] ?? 0;
+      const unread = held().filter(({ seq }) => seq > readSeq);
+      const isAllOwn =
+        unread[0]?.seq === readSeq + 1 && unread.every((at) => at.senderId === userId);
+      if (!isAllOwn) marker.moveTo(cursorOf(held()));
     },
 
     async loadOlder() {

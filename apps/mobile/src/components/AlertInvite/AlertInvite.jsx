@@ -1,21 +1,11 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { alertPermission, askAlertPermission } from '../../device/alerts';
+import { useAlertPermission } from '../../hooks/useAlertPermission';
 import Notice from '../Notice/Notice';
 
 /** Offers the system's permission prompt, for as long as the system would still show it. */
 export default function AlertInvite() {
   const { t } = useTranslation();
-  const [permission, setPermission] = useState(null);
-  useEffect(() => {
-    alertPermission().then(setPermission);
-  }, []);
+  const { permission, turnOn } = useAlertPermission();
   if (permission !== 'undetermined') return null;
-  return (
-    <Notice
-      icon="notifications"
-      message={t('notifications.invite')}
-      onPress={() => askAlertPermission().then(setPermission)}
-    />
-  );
+  return <Notice icon="notifications" message={t('notifications.invite')} onPress={turnOn} />;
 }

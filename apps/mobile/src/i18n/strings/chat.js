@@ -23,12 +23,6 @@ export default {
     unsent: ['보내지 못한 메시지가 있어요', 'A message was not sent'],
     unread: ['안 읽음 {{count}}개', '{{count}} unread'],
   },
-  threadStatus: {
-    withdrawn: ['견적 철회', 'Withdrawn'],
-    declined: ['견적 거절', 'Declined'],
-    other_hired: ['다른 전문가 고용', 'Another pro hired'],
-    pro_unavailable: ['견적 취소', 'Quote cancelled'],
-  },
   room: {
     messages: ['대화 내용', 'Messages'],
     profile: ['{{name}} 프로필', 'Profile of {{name}}'],
