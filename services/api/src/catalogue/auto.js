@@ -163,7 +163,7 @@ export default category(
       ],
     }),
     service('tint', '선팅·래핑 | Tinting and wraps', {
-      words: `썬팅, 랩핑, PPF, 틴팅, 보호 필름, 열차단 필름, 신차 패키지, 크롬 죽이기,
+      words: `틴팅, 열차단 필름, PPF, 썬팅, 랩핑, 보호 필름, 신차 패키지, 크롬 죽이기,
         window tint`,
       photo: '차 옆모습과 원하는 색을 올려 주세요. | The car’s side, and the colour that you want.',
       costs: {
@@ -195,7 +195,7 @@ export default category(
       ],
     }),
     service('dashcam', '블랙박스·내비 설치 | Dashcam and navigation fitting', {
-      words: `블박, 네비, 후방카메라, 내비게이션, 네비게이션, 하이패스, 카플레이, 카오디오,
+      words: `내비게이션, 후방카메라, 하이패스, 블박, 네비, 네비게이션, 카플레이, 카오디오,
         dash cam, carplay`,
       photo:
         '앞 유리와 대시보드, 설치할 제품을 찍어 주세요. | The windscreen, the dashboard and the device.',
@@ -220,7 +220,7 @@ export default category(
       ],
     }),
     service('tyre-battery', '타이어·배터리 | Tyres and batteries', {
-      words: `빵꾸, 밧데리, 방전, 펑크, 시동이 안 걸려요, 타이어 교체, 배터리 교체, 얼라인먼트,
+      words: `펑크, 방전, 타이어 교체, 빵꾸, 밧데리, 시동이 안 걸려요, 배터리 교체, 얼라인먼트,
         스노우 타이어, flat tire, puncture, jump start`,
       photo:
         '타이어 옆면의 숫자나 배터리 라벨을 찍어 주세요. | The numbers on the tyre wall, or the battery label.',
@@ -256,8 +256,8 @@ export default category(
       ],
     }),
     service('inspection', '중고차 구매 점검 | Used-car inspection', {
-      words: `동행, 검수, 중고차 동행, 중고차 사기 전, 침수차, 사고차 확인, 성능 점검,
-        허위 매물, second-hand car, pre-purchase`,
+      words: `중고차 동행, 사고차 확인, 침수차, 동행, 검수, 중고차 사기 전, 성능 점검, 허위 매물,
+        second-hand car, pre-purchase`,
       photo: '매물 화면과 성능 점검 기록부를 올려 주세요. | The listing and its inspection record.',
       costs: {
         travel,
@@ -316,7 +316,7 @@ export default category(
       ],
     }),
     service('interior', '실내 세차·시트 복원 | Interior cleaning and seat repair', {
-      words: `실내 크리닝, 가죽 시트, 차 냄새, 차에서 냄새, 차 청소, 에바 클리닝, 시트 얼룩,
+      words: `차 냄새, 가죽 시트, 에바 클리닝, 실내 크리닝, 차에서 냄새, 차 청소, 시트 얼룩,
         카시트 세탁, 구토, car seat`,
       photo: '실내 전체와 얼룩지거나 상한 곳을 찍어 주세요. | The cabin, and each stain or tear.',
       costs: {

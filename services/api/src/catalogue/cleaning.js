@@ -47,8 +47,8 @@ export default category(
   },
   [
     service('move-in', '입주·이사 청소 | Move-in cleaning', {
-      words: `입주청소, 이사청소, 퇴실 청소, 새집, 준공 청소, 원룸 청소, 빈집 청소,
-        공사 후 청소, 신축 청소, move-out cleaning, end of tenancy`,
+      words: `새집, 퇴실 청소, 준공 청소, 입주청소, 이사청소, 원룸 청소, 빈집 청소, 공사 후 청소,
+        신축 청소, move-out cleaning, end of tenancy`,
       photo:
         '주방 후드, 욕실, 창틀과 가장 더러운 곳을 찍어 주세요. | The kitchen hood, bathroom, window tracks and worst stains.',
       costs: {
@@ -165,7 +165,7 @@ export default category(
     }),
     service('housekeeping', '가사 도우미 | Housekeeping', {
       priceUnit: 'hour',
-      words: `파출부, 청소 이모, 집안일, 가정부, 가사 관리사, 청소 도우미, 정기 청소, 설거지,
+      words: `집안일, 청소 도우미, 가사 관리사, 파출부, 청소 이모, 가정부, 정기 청소, 설거지,
         빨래, 반찬, 다림질, maid, housekeeper`,
       photo: '거실과 주방을 찍어 주시면 충분해요. | The living room and kitchen are enough.',
       costs: { fare, supplies, overtime: '시간 연장 | Extra time', afterHours },
@@ -193,9 +193,8 @@ export default category(
     }),
     service('aircon', '에어컨 청소 | Air-conditioner cleaning', {
       priceUnit: 'item',
-      words: `에어콘, 분해 세척, 에어컨 냄새, 에어컨 곰팡이, 에어컨 세척, 시스템 에어컨,
-        실외기 청소, 필터 청소, 냉난방기, aircon, AC cleaning, air conditioner smells,
-        AC`,
+      words: `분해 세척, 에어컨 냄새, 시스템 에어컨, 에어콘, 에어컨 곰팡이, 에어컨 세척,
+        실외기 청소, 필터 청소, 냉난방기, aircon, AC cleaning, air conditioner smells, AC`,
       photo:
         '에어컨 전체와 모델명 스티커, 송풍구를 찍어 주세요. | The unit, its model label and the vent.',
       costs: {
@@ -381,8 +380,8 @@ export default category(
       ],
     }),
     service('special', '특수 청소·유품 정리 | Specialist and estate clearance', {
-      words: `쓰레기집, 화재 청소, 고독사, 침수 청소, 그을음, 집 비우기, 빈집 정리,
-        쓰레기 처리, hoarding, house clearance`,
+      words: `집 비우기, 화재 청소, 침수 청소, 쓰레기집, 고독사, 그을음, 빈집 정리, 쓰레기 처리,
+        hoarding, house clearance`,
       photo:
         '괜찮으시다면 방 전체만 찍어 주세요. 없어도 돼요. | A wide view of each room, only if you feel able to.',
       costs: {

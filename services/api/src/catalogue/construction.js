@@ -143,7 +143,7 @@ export default category(
       ],
     }),
     service('windows', '창호 교체 | Window replacement', {
-      words: `샷시, 샤시, 새시, 이중창, 샷슈, 창문 교체, 베란다 창, 시스템 창호, 하이샤시,
+      words: `새시, 이중창, 창문 교체, 샷시, 샤시, 샷슈, 베란다 창, 시스템 창호, 하이샤시,
         방범창, double glazing`,
       photo: '바꿀 창마다 틀 전체가 보이게 찍어 주세요. | Each window, with its whole frame.',
       costs: { removal, ladderTruck, screens: '방충망 | Insect screens', makingGood, vat },
@@ -174,7 +174,7 @@ export default category(
       ],
     }),
     service('insulation', '단열·방음 공사 | Insulation and soundproofing', {
-      words: `외풍, 웃풍, 결로, 우풍, 집이 추워요, 층간소음, 벽간 소음, 방음 부스, 흡음,
+      words: `외풍, 결로, 층간소음, 웃풍, 우풍, 집이 추워요, 벽간 소음, 방음 부스, 흡음,
         시끄러워요, draught, noise`,
       photo:
         '시공할 벽과 창, 물기가 맺히는 곳을 찍어 주세요. | The walls and windows, and where damp forms.',
@@ -204,7 +204,7 @@ export default category(
       ],
     }),
     service('roof', '지붕·외벽 공사 | Roofs and exterior walls', {
-      words: `칼라강판, 균열, 컬러강판, 기와, 슁글, 슬레이트, 지붕 개량, 빗물받이, 드라이비트,
+      words: `컬러강판, 기와, 균열, 칼라강판, 슁글, 슬레이트, 지붕 개량, 빗물받이, 드라이비트,
         크랙, 벽에 금, gutter, cladding`,
       photo:
         '건물 전체와 상한 곳을 땅에서 찍어 주세요. | The building and the damage, taken from the ground.',

@@ -71,7 +71,7 @@ export default category(
   },
   [
     service('tax-filing', '세금 신고 | Tax filing', {
-      words: `종소세, 종합소득세, 부가세, 3.3, 환급, 세무사, 부가가치세, 법인세, 연말정산,
+      words: `종합소득세, 부가세, 환급, 종소세, 3.3, 세무사, 부가가치세, 법인세, 연말정산,
         경정청구, 프리랜서 세금, 홈택스, income tax, tax return, VAT, refund`,
       photo: noPhotos,
       costs: {
@@ -163,7 +163,7 @@ export default category(
     }),
     service('bookkeeping', '세무 기장 | Bookkeeping', {
       priceUnit: 'month',
-      words: `장부, 기장 대리, 세무 대리, 세무사, 복식부기, 경리, 세금계산서, 사업자 등록,
+      words: `장부, 기장 대리, 복식부기, 세무 대리, 세무사, 경리, 세금계산서, 사업자 등록,
         accountant`,
       photo: noPhotos,
       costs: {
@@ -233,8 +233,8 @@ export default category(
     }),
     service('payroll', '급여·4대보험 | Payroll and social insurance', {
       priceUnit: 'month',
-      words: `원천세, 사대보험, 급여 대장, 급여명세서, 월급 계산, 인건비, 주휴수당,
-        일용직 신고, 퇴직금 계산, wages, payslip`,
+      words: `원천세, 급여 대장, 급여명세서, 사대보험, 월급 계산, 인건비, 주휴수당, 일용직 신고,
+        퇴직금 계산, wages, payslip`,
       photo: noPhotos,
       costs: {
         setUp: '초기 설정 | Set-up',

@@ -37,14 +37,14 @@ export default category(
   'installation',
   '설치 | Installation',
   {
-    icon: 'hardware-chip-outline',
+    icon: 'tv-outline',
     place: 'site',
     priceUnit: 'total',
     words: '교체, 달기, install, fitting, 달아 주세요',
   },
   [
     service('aircon', '에어컨 설치·이전 | Air-conditioner installation', {
-      words: `에어콘, 이전설치, 실외기, 투인원, 에어컨 철거, 에어컨 옮기기, 시스템 에어컨,
+      words: `이전설치, 실외기, 에어컨 철거, 에어콘, 투인원, 에어컨 옮기기, 시스템 에어컨,
         벽걸이 에어컨, 냉난방기, 앵글, aircon, AC installation, AC`,
       photo:
         '모델명 스티커, 실내기 달 벽, 실외기 자리를 찍어 주세요. | The model label, the indoor wall and the outdoor position.',
@@ -183,7 +183,7 @@ export default category(
       ],
     }),
     service('tv', '벽걸이 TV 설치 | TV wall mounting', {
-      words: `티비, 브라켓, 무타공, 텔레비전, 티브이, 사운드바, 빔프로젝터, 선 정리, 셋톱박스,
+      words: `무타공, 브라켓, 사운드바, 티비, 텔레비전, 티브이, 빔프로젝터, 선 정리, 셋톱박스,
         television, mount`,
       photo:
         'TV를 걸 벽과 콘센트, TV 뒷면을 찍어 주세요. | The wall, its sockets and the back of the TV.',
@@ -243,7 +243,7 @@ export default category(
       ],
     }),
     service('lock', '도어락 설치 | Door-lock installation', {
-      words: `도어록, 번호키, 디지털 도어락, 도어락 교체, 지문 인식, 현관 잠금장치, 보조키,
+      words: `번호키, 도어락 교체, 지문 인식, 도어록, 디지털 도어락, 현관 잠금장치, 보조키,
         전자키, smart lock, keypad`,
       photo:
         '문 안팎의 손잡이와 문 옆면을 찍어 주세요. 호수는 가려 주세요. | Both handles and the door’s edge, without the unit number.',
@@ -276,8 +276,7 @@ export default category(
       ],
     }),
     service('curtain', '커튼·블라인드 설치 | Curtains and blinds', {
-      words: `커텐, 롤스크린, 암막, 커튼봉, 커튼 레일, 전동 커튼, 버티컬, 콤비, 브라인드,
-        shades`,
+      words: `암막, 롤스크린, 전동 커튼, 커텐, 커튼봉, 커튼 레일, 버티컬, 콤비, 브라인드, shades`,
       photo: '창문 전체와 위쪽 천장을 찍어 주세요. | Each whole window and the ceiling above it.',
       costs: {
         product,
@@ -348,7 +347,7 @@ export default category(
       ],
     }),
     service('cctv', 'CCTV·인터폰 설치 | CCTV and intercom', {
-      words: `씨씨티비, 비디오폰, 시시티비, 보안 카메라, 방범 카메라, 홈캠, 초인종, 월패드,
+      words: `보안 카메라, 비디오폰, 홈캠, 씨씨티비, 시시티비, 방범 카메라, 초인종, 월패드,
         출입 통제, security camera, doorbell`,
       photo:
         '달 자리와 지금 쓰는 기기를 찍어 주세요. | Where they will go, and any present equipment.',
@@ -391,8 +390,8 @@ export default category(
       ],
     }),
     service('kitchen', '주방 가전 설치 | Kitchen appliance installation', {
-      words: `식세기, 인덕션, 후드, 식기세척기, 가스레인지, 가스렌지, 전기레인지,
-        음식물 처리기, 오븐, 정수기, dishwasher, hob`,
+      words: `식기세척기, 인덕션, 후드, 식세기, 가스레인지, 가스렌지, 전기레인지, 음식물 처리기,
+        오븐, 정수기, dishwasher, hob`,
       photo:
         '놓을 자리와 싱크대 아래, 모델명을 찍어 주세요. | The spot, under the sink, and the model label.',
       costs: {

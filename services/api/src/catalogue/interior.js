@@ -147,7 +147,7 @@ export default category(
       ],
     }),
     service('kitchen', '주방 리모델링 | Kitchen remodelling', {
-      words: `싱크대, 씽크대, 상판, 부엌, 싱크대 교체, 싱크볼, 아일랜드 식탁, 상부장, 냉장고장,
+      words: `싱크대 교체, 상판, 싱크볼, 싱크대, 씽크대, 부엌, 아일랜드 식탁, 상부장, 냉장고장,
         주방 인테리어, countertop, cabinets`,
       photo: '주방 전체가 한눈에 보이게 찍어 주세요. | The whole kitchen in one view.',
       costs: {
@@ -232,7 +232,7 @@ export default category(
       ],
     }),
     service('floor', '장판·마루 | Flooring', {
-      words: `강마루, 데코타일, 도배장판, 바닥재, 바닥 공사, 강화마루, 원목마루, 마루 찍힘,
+      words: `강마루, 데코타일, 강화마루, 도배장판, 바닥재, 바닥 공사, 원목마루, 마루 찍힘,
         걸레받이, laminate, vinyl`,
       photo: '지금 바닥과 들뜨거나 상한 곳을 찍어 주세요. | The present floor and any damage.',
       costs: {
@@ -304,7 +304,7 @@ export default category(
       ],
     }),
     service('tile', '타일·줄눈 | Tiling and grout', {
-      words: `메지, 타일 깨짐, 타일이 깨졌어요, 타일 들뜸, 줄눈 시공, 현관 타일, 욕실 타일,
+      words: `타일 깨짐, 타일 들뜸, 줄눈 시공, 메지, 타일이 깨졌어요, 현관 타일, 욕실 타일,
         포세린, tiles, tiler`,
       photo: '타일 전체와 깨진 곳을 찍어 주세요. | The whole tiled area and any broken tiles.',
       costs: {

@@ -385,7 +385,7 @@ export default category(
     }),
     service('insolvency', '개인회생·파산 | Personal insolvency', {
       priceUnit: 'total',
-      words: `빚, 채무 조정, 회생, 면책, 카드 연체, 빚 독촉, 신용 회복, 워크아웃, 통장 압류,
+      words: `채무 조정, 면책, 카드 연체, 빚, 회생, 빚 독촉, 신용 회복, 워크아웃, 통장 압류,
         bankruptcy, debt relief`,
       photo: noPhotos,
       costs: {

@@ -26,7 +26,7 @@ export default category(
   },
   [
     service('piano', '피아노 | Piano', {
-      words: '반주, 건반, 피아노 레슨, 재즈 피아노, 체르니, 바이엘, 키보드, 악기, keyboard',
+      words: '반주, 재즈 피아노, 체르니, 건반, 피아노 레슨, 바이엘, 키보드, 악기, keyboard',
       photo: '배우고 싶은 악보가 있으면 올려 주세요. | A score that you would like to play.',
       costs: { trial, books, venue, fare },
       questions: [
@@ -80,7 +80,7 @@ export default category(
       ],
     }),
     service('vocal', '보컬 | Singing', {
-      words: '노래, 축가, 음치, 발성, 고음, 성악, 보컬 트레이닝, 뮤지컬, 오디션, vocal, voice',
+      words: '노래, 발성, 축가, 음치, 고음, 성악, 보컬 트레이닝, 뮤지컬, 오디션, vocal, voice',
       photo:
         '부르고 싶은 곡의 악보가 있으면 올려 주세요. | The score of a song that you want to sing.',
       costs: { trial, venue, recording: '녹음 | Recording', backing: '반주 음원 | Backing track' },
@@ -161,8 +161,8 @@ export default category(
       ],
     }),
     service('pt', '퍼스널 트레이닝 | Personal training', {
-      words: `PT, 피티, 헬스, 다이어트, 살 빼기, 살 빼고, 운동, 근력, 트레이너, 바디프로필,
-        홈트, gym, fitness, lose weight`,
+      words: `PT, 헬스, 다이어트, 피티, 살 빼기, 살 빼고, 운동, 근력, 트레이너, 바디프로필, 홈트,
+        gym, fitness, lose weight`,
       photo:
         '사진은 없어도 돼요. 집에 있는 운동 기구를 보여 주셔도 좋아요. | None needed, but you may show any equipment at home.',
       costs: { trial, gym: '헬스장 이용료 | Gym access', diet: '식단 관리 | Diet plan', fare },
@@ -195,7 +195,7 @@ export default category(
       ],
     }),
     service('yoga', '요가·필라테스 | Yoga and Pilates', {
-      words: `필테, 자세, 자세 교정, 스트레칭, 명상, 거북목, 산후 운동, 기구 필라테스, 운동,
+      words: `자세 교정, 스트레칭, 명상, 필테, 자세, 거북목, 산후 운동, 기구 필라테스, 운동,
         posture, stretching`,
       photo:
         '사진은 없어도 돼요. 집에서 한다면 공간을 보여 주세요. | None needed. For lessons at home, show the space.',
@@ -220,7 +220,7 @@ export default category(
     }),
     service('golf', '골프 | Golf', {
       place: 'site',
-      words: `스윙, 필드, 골린이, 골프 레슨, 스크린 골프, 드라이버, 퍼팅, 비거리, 머리 올리기,
+      words: `스윙, 필드, 스크린 골프, 골린이, 골프 레슨, 드라이버, 퍼팅, 비거리, 머리 올리기,
         swing, putting`,
       photo: '스윙 자세 사진이 있으면 올려 주세요. | A still of your swing, if you have one.',
       costs: {
@@ -281,7 +281,7 @@ export default category(
       ],
     }),
     service('cooking', '요리·베이킹 | Cooking and baking', {
-      words: `쿠킹, 제빵, 제과, 케이크, 집밥, 한식, 빵 만들기, 바리스타, 조리사, 원데이 클래스,
+      words: `집밥, 제빵, 케이크, 쿠킹, 제과, 한식, 빵 만들기, 바리스타, 조리사, 원데이 클래스,
         cake, bread`,
       photo: '만들어 보고 싶은 음식 사진을 올려 주세요. | A dish that you would like to make.',
       costs: { ingredients: '재료비 | Ingredients', venue, recipes: '레시피 | Recipes', fare },

@@ -348,8 +348,7 @@ export default category(
     }),
     service('ladder', '사다리차 | Ladder truck', {
       place: 'site',
-      words: `고층 짐 올리기, 짐 내리기, 사다리, 스카이차, 창문으로 운반, 자재 양중,
-        lift truck`,
+      words: `고층 짐 올리기, 짐 내리기, 스카이차, 사다리, 창문으로 운반, 자재 양중, lift truck`,
       photo:
         '차를 댈 자리와 짐이 드나들 창문을 찍어 주세요. | Where the truck would stand, and the window.',
       costs: {

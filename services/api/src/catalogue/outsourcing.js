@@ -46,7 +46,7 @@ export default category(
   },
   [
     service('logo', '로고·브랜드 디자인 | Logo and brand design', {
-      words: `CI, BI, 심볼, 로고 제작, 브랜딩, 캐릭터, 엠블럼, 디자이너, 일러스트, branding,
+      words: `로고 제작, 브랜딩, 캐릭터, CI, BI, 심볼, 엠블럼, 디자이너, 일러스트, branding,
         designer`,
       photo:
         '마음에 드는 로고나 손으로 그린 스케치를 올려 주세요. | Logos that you like, or a rough sketch.',
@@ -197,7 +197,7 @@ export default category(
       ],
     }),
     service('app', '앱·프로그램 개발 | App and software development', {
-      words: `어플, 업무 자동화, 앱 만들기, 앱 제작, 개발자, 애플리케이션, 안드로이드, 매크로,
+      words: `앱 제작, 업무 자동화, 개발자, 어플, 앱 만들기, 애플리케이션, 안드로이드, 매크로,
         크롤링, 챗봇, 서버, developer, android, iOS`,
       photo: '화면 스케치나 비슷한 앱의 화면을 올려 주세요. | Screen sketches, or a similar app.',
       costs: {
@@ -352,7 +352,7 @@ export default category(
     }),
     service('translation', '번역·통역 | Translation and interpreting', {
       place: 'either',
-      words: `영문, 논문 번역, 영어 번역, 일본어 번역, 중국어 번역, 번역 공증, 통역사, 영작,
+      words: `영어 번역, 논문 번역, 번역 공증, 영문, 일본어 번역, 중국어 번역, 통역사, 영작,
         감수, translator, interpreter, translate`,
       photo:
         '원문 한 쪽을 개인정보를 가리고 올려 주세요. | One page of the text, with personal details covered.',
@@ -442,7 +442,7 @@ export default category(
       ],
     }),
     service('documents', '문서·발표 자료 | Documents and slides', {
-      words: `PPT, 피피티, 사업계획서, 파워포인트, 제안서, 회사 소개서, 보고서, 타이핑,
+      words: `PPT, 사업계획서, 제안서, 피피티, 파워포인트, 회사 소개서, 보고서, 타이핑,
         교정 교열, powerpoint, presentation, pitch deck`,
       photo: '초안이나 참고할 자료를 올려 주세요. | Your draft, or an example.',
       costs: {

@@ -30,8 +30,8 @@ export default category(
   { icon: 'bug-outline', place: 'site', priceUnit: 'total', words: '박멸, 퇴치, exterminator' },
   [
     service('cockroach', '바퀴벌레·개미 퇴치 | Cockroach and ant control', {
-      words: `바퀴, 벌레, 해충, 바선생, 흰개미, 좀벌레, 먼지다듬이, 그리마, 돈벌레, 지네,
-        roach, bugs, termite`,
+      words: `해충, 흰개미, 좀벌레, 바퀴, 벌레, 바선생, 먼지다듬이, 그리마, 돈벌레, 지네, roach,
+        bugs, termite`,
       photo:
         '벌레나 흔적, 자주 나오는 곳을 찍어 주세요. | The insects or their traces, and where they appear.',
       costs: { supplies, revisit, sealing: '틈새 막기 | Sealing gaps', vat },
@@ -55,7 +55,7 @@ export default category(
       ],
     }),
     service('bedbug', '빈대·진드기 퇴치 | Bedbug and mite control', {
-      words: `베드버그, 벼룩, 집먼지진드기, 침대 벌레, 물린 자국, 가려워요, bed bugs, flea,
+      words: `침대 벌레, 집먼지진드기, 벼룩, 베드버그, 물린 자국, 가려워요, bed bugs, flea,
         bites`,
       photo:
         '매트리스 솔기와 벌레, 검은 자국을 찍어 주세요. | Mattress seams, insects and black spots.',
@@ -154,8 +154,8 @@ export default category(
       ],
     }),
     service('pigeon', '비둘기 차단 | Pigeon proofing', {
-      words: `실외기 둥지, 새똥, 비둘기 퇴치, 비둘기 똥, 조류, 차단망, 버드 스파이크,
-        bird nest, bird netting`,
+      words: `실외기 둥지, 새똥, 차단망, 비둘기 퇴치, 비둘기 똥, 조류, 버드 스파이크, bird nest,
+        bird netting`,
       photo: '비둘기가 앉는 자리를 실내에서 찍어 주세요. | Where they perch, taken from indoors.',
       costs: {
         droppings: '배설물 청소 | Clearing droppings',

@@ -86,9 +86,9 @@ export default category(
       ],
     }),
     service('drain', '하수구·변기 막힘 | Blocked drains and toilets', {
-      words: `뚫기, 막혔어요, 역류, 물이 안 내려가요, 물이 안 빠져요, 변기 막혔어요,
-        싱크대 막힘, 세면대 막힘, 화장실 막힘, 배수구, 하수도, 뚫어, 막힌, 하수구 냄새,
-        설비, clogged, plumber, plumbing, sink, 싱크대가 막혔어요, 넘쳐요, flush`,
+      words: `뚫기, 역류, 물이 안 내려가요, 막혔어요, 물이 안 빠져요, 변기 막혔어요, 싱크대 막힘,
+        세면대 막힘, 화장실 막힘, 배수구, 하수도, 뚫어, 막힌, 하수구 냄새, 설비, clogged,
+        plumber, plumbing, sink, 싱크대가 막혔어요, 넘쳐요, flush`,
       photo: '막힌 곳과 아래 배관을 찍어 주세요. | The blocked fixture and the pipe below it.',
       costs: {
         travel,
@@ -123,7 +123,7 @@ export default category(
       ],
     }),
     service('boiler', '보일러·동파 수리 | Boiler and frozen-pipe repair', {
-      words: `온수 안 나옴, 해빙, 온수가 안 나와요, 뜨거운 물, 난방이 안 돼요, 방이 차가워요,
+      words: `온수가 안 나와요, 난방이 안 돼요, 해빙, 온수 안 나옴, 뜨거운 물, 방이 차가워요,
         수도가 얼었어요, 보일러 고장, 분배기, 난방 배관 청소, no hot water, heating`,
       photo:
         '보일러와 아래 배관, 조절기 화면을 찍어 주세요. | The boiler, its pipes and the controller’s display.',

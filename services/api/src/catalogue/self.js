@@ -138,7 +138,7 @@ export default category(
       ],
     }),
     service('korean', '외국인 한국어 | Korean as a foreign language', {
-      words: `토픽, TOPIK, 한국어 수업, 한국어 회화, 한국말, 사회통합프로그램, learn korean,
+      words: `TOPIK, 한국어 회화, 사회통합프로그램, 토픽, 한국어 수업, 한국말, learn korean,
         korean lessons, korean tutor, hangul, KIIP`,
       photo: studyBook,
       costs: { trial, books, marking, fare },
@@ -248,8 +248,8 @@ export default category(
       ],
     }),
     service('coding', '코딩·데이터 | Coding and data skills', {
-      words: `파이썬, 코테, 프로그래밍, 자바, 코딩 테스트, 알고리즘, 데이터 분석, 인공지능,
-        통계, AI, SQL, python, programming, javascript`,
+      words: `파이썬, 자바, 코딩 테스트, 코테, 프로그래밍, 알고리즘, 데이터 분석, 인공지능, 통계,
+        AI, SQL, python, programming, javascript`,
       photo:
         '공부할 내용이나 막힌 화면을 올려 주세요. | The syllabus, or the screen where you are stuck.',
       costs: {
@@ -342,7 +342,7 @@ export default category(
     service('image', '퍼스널 컬러·스타일 | Colour and style advice', {
       place: 'site',
       priceUnit: 'visit',
-      words: `퍼컬, 코디, 퍼스널컬러, 웜톤, 쿨톤, 골격 진단, 메이크업, 화장법, 쇼핑 동행, 패션,
+      words: `웜톤, 쿨톤, 코디, 퍼컬, 퍼스널컬러, 골격 진단, 메이크업, 화장법, 쇼핑 동행, 패션,
         makeup, personal color, stylist`,
       photo:
         '좋아하는 옷차림을 올려 주세요. 얼굴은 없어도 돼요. | Outfits that you like. Your face is not needed.',

@@ -108,7 +108,7 @@ export default category(
       ],
     }),
     service('furniture', '가구·가전 운반 | Furniture and appliance delivery', {
-      words: `중고거래 운반, 소파, 냉장고 옮기기, 세탁기 옮기기, 침대 운반, 당근, 쇼파,
+      words: `중고거래 운반, 냉장고 옮기기, 침대 운반, 소파, 세탁기 옮기기, 당근, 쇼파,
         가구 배송, sofa, second-hand`,
       photo: '옮길 물건과 지나갈 현관을 찍어 주세요. | The item and the doorway that it must pass.',
       costs: {
@@ -148,8 +148,8 @@ export default category(
       ],
     }),
     service('courier', '퀵서비스 | Same-day courier', {
-      words: `퀵, 당일 배송, 서류, 퀵배달, 오토바이 퀵, 급송, 꽃 배달, 물건 전달, 심부름,
-        parcel, express`,
+      words: `당일 배송, 서류, 오토바이 퀵, 퀵, 퀵배달, 급송, 꽃 배달, 물건 전달, 심부름, parcel,
+        express`,
       photo:
         '포장한 물건을 찍어 주세요. 주소는 가려 주세요. | The packed item, with any address covered.',
       costs: { rush, returnTrip: '왕복 요금 | Return trip', waiting, afterHours },

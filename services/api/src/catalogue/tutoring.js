@@ -55,7 +55,7 @@ export default category(
   },
   [
     service('maths', '수학 과외 | Maths tutoring', {
-      words: `math, 수포자, 미적분, 확통, 기하, 산수, 연산, 확률과 통계, 수학 선행, 경시대회,
+      words: `미적분, 확통, 기하, math, 수포자, 산수, 연산, 확률과 통계, 수학 선행, 경시대회,
         mathematics, algebra, calculus`,
       photo: markedTest,
       costs: { trial, books, fare, makeUp },
@@ -217,7 +217,7 @@ export default category(
       ],
     }),
     service('primary', '초등 전 과목 | All primary subjects', {
-      words: `숙제, 한글 떼기, 초등학생, 초등 과외, 받아쓰기, 학습 습관, 예비 초등, 방과 후,
+      words: `숙제, 한글 떼기, 학습 습관, 초등학생, 초등 과외, 받아쓰기, 예비 초등, 방과 후,
         homework, elementary`,
       photo:
         '요즘 푸는 문제집을 이름을 가리고 찍어 주세요. | A current workbook, with the name covered.',

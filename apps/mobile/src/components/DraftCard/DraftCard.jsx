@@ -14,7 +14,6 @@ export default function DraftCard({ draft, action, children }) {
   const { t } = useTranslation();
   const format = useFormat();
   const catalogue = useCatalogue();
-  const progress = { nth: STEPS.indexOf(draft.step) + 1, total: STEPS.length };
   return (
     <Card>
       <Row gap="md">
@@ -22,7 +21,7 @@ export default function DraftCard({ draft, action, children }) {
         <View style={layout.fill}>
           <Text variant="strong">{format.categoryName(catalogue.find(draft.subcategoryId))}</Text>
           <Text variant="meta" color="muted">
-            {`${t('draft.title')} · ${t('newRequest.progress', progress)}`}
+            {`${t('draft.title')} · ${STEPS.indexOf(draft.step) + 1}/${STEPS.length}`}
           </Text>
         </View>
         {action}

@@ -15,10 +15,10 @@ export default function RequestFacts({ request }) {
   const subcategory = useCatalogue().find(request.subcategoryId);
   return (
     <Card>
+      <FactRow label={t('facts.schedule')}>{format.schedule(request)}</FactRow>
       <FactRow label={t(subcategory?.place === 'route' ? 'facts.origin' : 'facts.region')}>
         {format.region(request.regionCode)}
       </FactRow>
-      <FactRow label={t('facts.schedule')}>{format.schedule(request)}</FactRow>
       <AnswerRows subcategory={subcategory} conditions={request.conditions} />
       <View style={styles.rule} />
       <Text selectable>{request.description}</Text>

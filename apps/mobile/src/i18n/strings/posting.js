@@ -188,6 +188,8 @@ export default {
       ],
     },
     quotes: ['견적 {{count}}개', '{{count}} quotes', '{{count}} quote'],
+    seeQuotes: ['견적 보기', 'See quotes'],
+    seeRequest: ['요청 보기', 'See request'],
     postAgain: ['다시 요청', 'Post again'],
     writeReview: ['후기 쓰기', 'Write a review'],
   },

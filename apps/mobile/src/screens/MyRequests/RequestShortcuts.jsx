@@ -16,7 +16,16 @@ export default function RequestShortcuts({ request }) {
   const status = statusAt(request, useNow());
 
   const shortcuts = [
-    status === 'open' && { label: t('deal.cancel.label'), onPress: () => run('cancel') },
+    status === 'open' && {
+      label: t('deal.cancel.label'),
+      variant: 'quiet',
+      onPress: () => run('cancel'),
+    },
+    status === 'open' && {
+      label: t(request.acceptCount > 0 ? 'myRequests.seeQuotes' : 'myRequests.seeRequest'),
+      variant: request.acceptCount > 0 ? 'primary' : 'tinted',
+      onPress: () => navigation.navigate('RequestDetail', { requestId: request.id }),
+    },
     isClosedStatus(status) && {
       label: t('myRequests.postAgain'),
       onPress: () => postAgain(request),

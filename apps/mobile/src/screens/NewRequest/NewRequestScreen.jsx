@@ -4,11 +4,11 @@ import {
   Body,
   Button,
   EmptyState,
-  Footer,
   Header,
   Loaded,
   Screen,
   Skeleton,
+  Stack,
 } from '../../components';
 import DraftCard from '../../components/DraftCard/DraftCard';
 import { newId } from '../../device/ids';
@@ -45,16 +45,14 @@ function StartOver({ makeDraft, onDone }) {
 
   if (!mustAsk) return null;
   return (
-    <>
-      <Body>
-        <StepTitle title={t('draft.clash')} hint={t('draft.clashHint')} />
-        <DraftCard draft={draft} />
-      </Body>
-      <Footer>
+    <Body>
+      <StepTitle title={t('draft.clash')} hint={t('draft.clashHint')} />
+      <DraftCard draft={draft} />
+      <Stack gap="sm">
         <Button label={t('draft.resume')} onPress={() => onDone({ isResumed: true })} />
         <Button variant="outline" label={t('draft.replace')} onPress={start} />
-      </Footer>
-    </>
+      </Stack>
+    </Body>
   );
 }
 

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Body, Button, Footer, Header, IconButton, Notice, Screen, Stack } from '../../components';
@@ -50,14 +50,19 @@ function StepBody({ form, ...props }) {
   const errorRef = useRef(null);
   const Step = STEP_VIEWS[form.step];
 
+  const scrollTo = useCallback(
+    (view) => view?.measureLayout(content.current, (_, y) => scroller.current?.scrollTo({ y })),
+    [],
+  );
+
   useEffect(() => {
-    errorRef.current?.measureLayout(content.current, (_, y) => scroller.current?.scrollTo({ y }));
-  }, [form.stops]);
+    scrollTo(errorRef.current);
+  }, [form.stops, scrollTo]);
 
   return (
     <Body ref={scroller}>
       <Stack ref={content} collapsable={false} gap="xl" style={styles.step}>
-        <Step {...{ form, errorRef }} {...props} />
+        <Step {...{ form, errorRef, scrollTo }} {...props} />
       </Stack>
     </Body>
   );

@@ -1,4 +1,4 @@
-import { endOfSeoulDay, expiryOf } from '@ilson/domain';
+import { endOfSeoulDay, expiryOf, LIMITS } from '@ilson/domain';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Field, Notice, Row, Stack, Text } from '../../components';
 import { AnswerRows } from '../../components/RequestFacts/FactRows';
@@ -26,7 +26,7 @@ function Outlook({ request }) {
   const deadline = t('newRequest.review.deadline', { when });
 
   if (count === 0) {
-    const message = `${t('newRequest.review.noProsHint')} ${deadline}`;
+    const message = `${t('newRequest.review.noProsHint')}\n${deadline}`;
     return <Notice tone="warning" title={t('newRequest.review.noPros')} message={message} />;
   }
   return (
@@ -44,7 +44,7 @@ function Part({ form, step, summary, children }) {
   const part = t(`newRequest.steps.${step}`);
   const error = problemOfStep(form.problems, step);
   return (
-    <Field error={error}>
+    <Field error={error} limits={step === 'description' ? LIMITS.description : undefined}>
       <Row>
         <Stack style={[layout.fill, styles.summary]}>
           <Text variant={summary ? 'meta' : 'strong'} color={summary ? 'muted' : 'text'}>

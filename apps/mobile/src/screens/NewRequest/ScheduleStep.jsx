@@ -1,5 +1,5 @@
 import { SCHEDULE_TYPES, seoulDay, TIME_SLOTS } from '@ilson/domain';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChoiceCard, Field, Row, Stack, Touchable } from '../../components';
 import DayPicker from '../../components/DayPicker/DayPicker';
@@ -17,13 +17,25 @@ function questionFor({ parentId, place, priceUnit }) {
   return isDeskWork ? 'deadline' : 'title';
 }
 
-function DayField({ label, value, min, error, isOpen, onOpen, onClose, onPick, ref }) {
+function DayField({
+  label,
+  value,
+  min,
+  error,
+  isOpen,
+  onOpen,
+  onClose,
+  onPick,
+  errorRef,
+  scrollTo,
+}) {
   const { t } = useTranslation();
+  const frame = useRef(null);
   const format = useFormat();
   const text = value ? format.day(value) : t('dayPicker.choose');
   return (
-    <Stack ref={ref} collapsable={false} gap="sm">
-      <Field label={label} error={error}>
+    <Stack ref={frame} gap="sm" onLayout={() => isOpen && scrollTo(frame.current)}>
+      <Field ref={errorRef} collapsable={false} label={label} error={error}>
         <Touchable
           aria-label={`${label}, ${text}`}
           aria-expanded={isOpen}
@@ -45,7 +57,7 @@ function DayField({ label, value, min, error, isOpen, onOpen, onClose, onPick, r
   );
 }
 
-export default function ScheduleStep({ form, errorRef }) {
+export default function ScheduleStep({ form, errorRef, scrollTo }) {
   const { t } = useTranslation();
   const today = seoulDay(useNow());
   const [openField, setOpenField] = useState(null);
@@ -74,7 +86,8 @@ export default function ScheduleStep({ form, errorRef }) {
     value: draft[name],
     // A day that passed while the draft waited is flagged at once.
     error: draft[name] ? problems[name] : errors[name],
-    ref: errors[name] ? errorRef : undefined,
+    errorRef: errors[name] ? errorRef : undefined,
+    scrollTo,
     isOpen: openField === name,
     onOpen: () => setOpenField(name),
     onClose: () => setOpenField(null),
