@@ -8,6 +8,7 @@ import App from './App';
 import { client } from './src/api/client';
 
 jest.mock('expo-secure-store', () => require('./test/secureStore'));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-constants', () => ({
   __esModule: true,
   ...jest.requireActual('expo-constants'),

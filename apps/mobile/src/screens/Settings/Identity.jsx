@@ -15,6 +15,13 @@ export default function Identity() {
   const otherMode = me.lastMode === 'pro' ? 'customer' : 'pro';
   const hasOtherMode = me.modes.includes(otherMode);
 
+  function enterOtherMode() {
+    if (!hasOtherMode) return navigation.navigate('ProProfileEdit');
+    switchMode(otherMode);
+    // Fresh tabs open on that mode's home.
+    navigation.getParent().reset({ routes: [{ name: 'Tabs' }] });
+  }
+
   return (
     <Card>
       <Touchable
@@ -39,9 +46,7 @@ export default function Identity() {
         variant="tinted"
         icon={hasOtherMode ? 'swap-horizontal' : 'construct-outline'}
         label={hasOtherMode ? t(`settings.switchTo.${otherMode}`) : t('settings.becomePro')}
-        onPress={() =>
-          hasOtherMode ? switchMode(otherMode) : navigation.navigate('ProProfileEdit')
-        }
+        onPress={enterOtherMode}
       />
     </Card>
   );
