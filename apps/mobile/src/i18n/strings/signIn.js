@@ -5,7 +5,7 @@ export default {
     operator: ['운영자', 'Operator'],
   },
   signIn: {
-    promise: ['일손이 필요할 때,\n요청은 한 번이면 돼요', 'Ask once.\nCompare the quotes.'],
+    promise: ['일손이 필요할 때,\n요청은 한 번이면 돼요', 'Ask once.\nCompare quotes.'],
     range: [
       '이사, 청소, 수리부터 레슨과 법률 상담까지',
       'From moving and cleaning to lessons and legal help',
@@ -35,10 +35,9 @@ export default {
     ],
     demo: {
       title: ['샘플 계정으로 둘러보기', 'Try a sample account'],
-      twoTitle: ['고객과 전문가를 함께 해 보세요', 'Be two people at once'],
       two: [
-        '시크릿 창이나 다른 브라우저에서 다른 계정으로 들어가면, 견적과 채팅을 실시간으로 주고받을 수 있어요.',
-        'Sign in as someone else in a private window or another browser, and watch quotes and messages arrive live.',
+        '시크릿 창에서 다른 계정으로 한 번 더 들어가면, 고객과 전문가가 되어 실시간으로 대화할 수 있어요.',
+        'To be two people at once, pick another account in a private window. Quotes and messages arrive live.',
       ],
     },
   },

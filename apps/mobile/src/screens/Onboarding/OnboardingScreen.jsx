@@ -69,9 +69,9 @@ export default function OnboardingScreen({ onChooseFirstScreen }) {
             {t('onboarding.modeHint')}
           </Text>
         </Field>
-        {isPro && <Notice message={t('onboarding.needsCertificate')} />}
       </Body>
       <Footer>
+        {isPro && <Notice message={t('onboarding.needsCertificate')} />}
         <SubmitButton
           form={form}
           label={isPro ? t('onboarding.startPro') : t('onboarding.start')}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button, DemoMark, Icon, Logo, Row, Stack, Text } from '../../components';
 import { useOtherLanguage } from '../../hooks/useOtherLanguage';
 import { layout } from '../../theme';
@@ -10,6 +10,9 @@ const STEPS = [
   ['compare', 'receipt-outline'],
   ['hire', 'chatbubbles-outline'],
 ];
+
+// On a shorter screen the steps would push the form out of sight.
+const MIN_HEIGHT_FOR_STEPS = 640;
 
 export function Masthead() {
   const { t } = useTranslation();
@@ -34,6 +37,7 @@ export function Masthead() {
 
 export default function Welcome() {
   const { t } = useTranslation();
+  const hasRoom = useWindowDimensions().height >= MIN_HEIGHT_FOR_STEPS;
   return (
     <Stack gap="xl" style={styles.hero}>
       <Stack gap="sm">
@@ -44,16 +48,18 @@ export default function Welcome() {
           {t('signIn.range')}
         </Text>
       </Stack>
-      <Row style={styles.steps}>
-        {STEPS.map(([step, icon]) => (
-          <View key={step} style={styles.step}>
-            <Icon name={icon} size={22} color="onPrimary" />
-            <Text centered variant="tag" color="onPrimary">
-              {t(`signIn.steps.${step}`)}
-            </Text>
-          </View>
-        ))}
-      </Row>
+      {hasRoom && (
+        <Row style={styles.steps}>
+          {STEPS.map(([step, icon]) => (
+            <View key={step} style={styles.step}>
+              <Icon name={icon} size={22} color="onPrimary" />
+              <Text centered variant="tag" color="onPrimary">
+                {t(`signIn.steps.${step}`)}
+              </Text>
+            </View>
+          ))}
+        </Row>
+      )}
     </Stack>
   );
 }
