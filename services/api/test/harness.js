@@ -22,6 +22,8 @@ async function administer(command) {
 
 /** An empty data folder and database. @returns `{env, remove()}` */
 export async function createStorage(database) {
+  // With no address, pg would try whatever PostgreSQL this machine has.
+  if (!DATABASES.includes(database)) throw new Error(`${database} needs TEST_POSTGRES_URL`);
   const env = { DATA_DIR: await mkdtemp(path.join(tmpdir(), 'ilson-test-')) };
   const name = `ilson_test_${randomBytes(6).toString('hex')}`;
   if (database === 'postgres') {

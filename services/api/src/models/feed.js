@@ -22,9 +22,11 @@ export const removeListings = query((db, $, { list }) =>
     .where('requestId', '=', $.requestId),
 );
 
+// The offset makes PostgreSQL look each row up, not read all that the pro has ever done.
 const isNotIn = (table, proId) => sql`not exists (
   select 1 from ${sql.table(table)} as own
   where own.pro_id = ${proId} and own.request_id = listings.request_id
+  limit 1 offset 0
 )`;
 
 /** The newest requests on `channels`. The work depends on the page's size, not on the tables'. */

@@ -52,6 +52,13 @@ export const markRead = query((db, $, { list }) =>
   markUnreadAsRead(db, $).where('id', 'in', list($.ids)),
 );
 
+export const markOneRead = query((db, $) =>
+  db
+    .updateTable('notifications')
+    .set({ read: sql.lit(true) })
+    .where('id', '=', $.id),
+);
+
 export const saveDevice = query((db, $) => {
   const owner = placeholdersFor(['userId', 'platform', 'updatedAt']);
   return db

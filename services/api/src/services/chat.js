@@ -5,7 +5,7 @@ import {
   listMessagesBefore,
   stampRead,
 } from '../models/messages.js';
-import { markRead, messageNotificationId } from '../models/notifications.js';
+import { markOneRead, messageNotificationId } from '../models/notifications.js';
 import {
   findMembers,
   findThread,
@@ -113,9 +113,7 @@ export function createChatService({ database, clock, transact, actEvenIfSuspende
         const unread = await countUnread(tx, thread, side, upTo);
         await updateThread(tx, thread, { [`${side}ReadSeq`]: upTo, [`${side}Unread`]: unread });
         await stampRead(tx, { threadId, after, upTo, readerId: user.id, now: tx.now });
-        if (unread === 0) {
-          await markRead(tx, { userId: user.id, ids: [messageNotificationId(threadId, side)] });
-        }
+        if (unread === 0) await markOneRead(tx, { id: messageNotificationId(threadId, side) });
         const marker = { threadId, userId: user.id, upTo, readAt: iso(tx.now) };
         tx.tell(membersOf(thread), 'message.read', marker);
       }),
