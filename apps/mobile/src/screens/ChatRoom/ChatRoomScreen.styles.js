@@ -9,6 +9,6 @@ export default StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  menu: { gap: 0, paddingHorizontal: space.xs, paddingBottom: space.lg },
-  person: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  menu: { gap: 0, paddingBottom: space.lg },
+  person: { paddingBottom: space.md },
 });

@@ -58,9 +58,9 @@ function ThreadCard({ thread }) {
             </View>
           )}
         </Row>
-        <Row style={styles.request}>
+        <Row wrap style={styles.request}>
           <ThreadStatus thread={thread} />
-          <Text variant="meta" color="muted" numberOfLines={1} style={layout.fill}>
+          <Text variant="meta" color="muted" numberOfLines={1} style={layout.shrink}>
             {service}
           </Text>
         </Row>

@@ -3,5 +3,5 @@ import { space } from '../../theme';
 
 export default StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'flex-start' },
-  request: { marginTop: space.xs / 2 },
+  request: { marginTop: space.xs / 2, rowGap: space.xs },
 });

@@ -54,5 +54,7 @@ export default StyleSheet.create({
   choice: { paddingHorizontal: space.sm },
 
   cover: { backgroundColor: colors.page },
+  menu: { gap: space.sm, paddingTop: 0, paddingBottom: space.gutter },
+  excerpt: { marginBottom: space.sm },
   revealed: { justifyContent: 'center' },
 });

@@ -4,20 +4,24 @@ import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector, Swipeable } from 'react-native-gesture-handler';
-import { Body, IconButton, ListRow, Row, Sheet } from '../../../components';
+import { Body, Button, IconButton, Row, Sheet, Text } from '../../../components';
 import { useToast } from '../../../hooks/useOverlays';
 import { TOUCH_TARGET } from '../../../theme';
-import roomStyles from '../ChatRoomScreen.styles';
 import styles from './Message.styles';
 
 // Far enough that a swipe to the right stays the system's "back".
 const NEVER = 10_000;
 
+// Only one message shows its buttons at a time.
+let revealedRow = null;
+
+const textOf = (message) => message.body ?? message.params?.note;
+
 function useActions(message, isOwn) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
-  const text = message.body ?? message.params?.note;
+  const text = textOf(message);
 
   async function copy() {
     const isCopied = await setStringAsync(text);
@@ -57,6 +61,12 @@ export default function MessageGestures({ message, isOwn, children }) {
     [hasActions, message.clientId, message.id],
   );
 
+  function reveal() {
+    if (revealedRow !== swipeable) revealedRow?.current?.close();
+    revealedRow = swipeable;
+    setIsRevealed(true);
+  }
+
   function choose({ run }) {
     setIsListed(false);
     swipeable.current.close();
@@ -84,7 +94,7 @@ export default function MessageGestures({ message, isOwn, children }) {
         dragOffsetFromLeftEdge={isRevealed ? undefined : NEVER}
         overshootRight={false}
         renderRightActions={renderActions}
-        onSwipeableOpenStartDrag={() => setIsRevealed(true)}
+        onSwipeableOpenStartDrag={reveal}
         onSwipeableClose={() => setIsRevealed(false)}
         childrenContainerStyle={styles.cover}
       >
@@ -101,11 +111,15 @@ export default function MessageGestures({ message, isOwn, children }) {
           </View>
         </GestureDetector>
       </Swipeable>
-      {isListed && (
+      {isListed && hasActions && (
         <Sheet title={t('message.actions')} onClose={() => setIsListed(false)}>
-          <Body contentStyle={roomStyles.menu}>
-            {actions.map((action) => (
-              <ListRow key={action.name} {...propsOf(action)} />
+          <Body contentStyle={styles.menu}>
+            <Text variant="detail" color="soft" numberOfLines={3} style={styles.excerpt}>
+              {textOf(message) ??
+                t(message.type === 'image' ? 'message.photo' : 'message.hiddenNote')}
+            </Text>
+            {actions.map(({ color, ...action }) => (
+              <Button key={action.name} variant="outline" {...propsOf(action)} />
             ))}
           </Body>
         </Sheet>

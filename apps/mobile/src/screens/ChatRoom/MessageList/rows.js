@@ -31,7 +31,7 @@ export function rowsOf({ messages, unsent, userId, partnerReadSeq }) {
     .map((message, index) => {
       const [before, after] = [all[index - 1], all[index + 1]];
       const day = seoulDay(timeOf(message));
-      const isFirstOfDay = before ? seoulDay(timeOf(before)) !== day : message.seq === 1;
+      const isFirstOfDay = before ? seoulDay(timeOf(before)) < day : message.seq === 1;
       return {
         // An own message keeps its row, and its picture, when the server acknowledges it.
         rowKey: isOwn(message) && message.clientId ? `own:${message.clientId}` : message.id,

@@ -1,0 +1,246 @@
+import { DAY_MS } from '@ilson/domain';
+import {
+  composer,
+  message,
+  messages,
+  openLive,
+  openRoom,
+  send,
+  storedTexts,
+} from './support/chat.js';
+import { expect, pickPhotos, test } from './support/index.js';
+import { answer, button, heading, shown, tab } from './support/locators.js';
+
+const threadCards = (page) => page.getByRole('button', { name: /입주·이사 청소/ });
+
+test('both sides talk live, and a message counts as read only in the room', async ({
+  server,
+  open,
+}) => {
+  const { customer, pro, threadId } = await server.deal();
+  const room = await openRoom(open, customer, threadId);
+  const secondPhone = await openRoom(open, customer, threadId);
+  await pro.patch('/me', { lastMode: 'pro' });
+  const proPage = await openLive(open, pro, '/app/chats');
+
+  await send(room, '토요일 가능할까요?');
+  await expect(message(room, '전송됨')).toBeVisible();
+  await expect(message(secondPhone, '토요일 가능할까요?')).toBeVisible();
+  await expect(tab(proPage, '채팅')).toHaveAccessibleName('채팅, 안 읽음 1개');
+  await expect(message(room, '읽음')).toBeHidden();
+
+  await proPage.getByRole('button', { name: /토요일 가능할까요\?.*안 읽음 1개/ }).click();
+  await expect(message(room, '읽음')).toBeVisible();
+  await send(
+    proPage,
+    '사례는 https://example.com/work에서 보세요. javascript:alert(1) <b>굵게</b>',
+  );
+  await expect(messages(room).getByRole('link')).toHaveText(['https://example.com/work']);
+  await expect(messages(room)).toContainText('<b>굵게</b>');
+
+  await pickPhotos(button(room, '사진 보내기'));
+  await button(messages(proPage), '사진').click();
+  await expect(proPage.getByRole('dialog').getByRole('img').first()).toHaveJSProperty(
+    'naturalWidth',
+    800,
+  );
+  await answer(proPage, '닫기');
+  await button(proPage, '뒤로').click();
+  await expect(tab(proPage, '채팅')).toHaveAccessibleName('채팅');
+});
+
+test('a room under another screen marks nothing read', async ({ server, open }) => {
+  const { customer, pro, threadId } = await server.deal();
+  const unread = async () => (await customer.get(`/threads/${threadId}`)).unreadCount;
+  const page = await openRoom(open, customer, threadId);
+  await expect.poll(unread).toBe(0);
+  await button(page, '반짝 클린 프로필').click();
+  await expect(page).toHaveURL(new RegExp(`/pros/${pro.id}`));
+  await (await pro.connect()).say(threadId, '프로필 보시는 중인가요?');
+  await expect(page.getByRole('status', { name: '새 알림' })).toBeVisible();
+  expect(await unread()).toBe(1);
+  await page.goBack();
+  await expect.poll(unread).toBe(0);
+});
+
+test("the list follows the latest message, and points to the other mode's", async ({
+  server,
+  open,
+}) => {
+  const both = await server.pro({ businessName: '두 역할' });
+  const asPro = await server.deal('quoted', { pro: both });
+  const first = await server.deal('quoted', {
+    customer: both,
+    pro: await server.pro({ businessName: '첫째' }),
+  });
+  await server.deal('hired', { customer: both, pro: await server.pro({ businessName: '둘째' }) });
+  const page = await openLive(open, both, '/app/chats');
+  await expect(threadCards(page)).toHaveText([/둘째.*진행 중/, /첫째.*견적 받는 중/]);
+
+  await (await first.pro.connect()).say(first.threadId, '위로 올라가요');
+  await expect(threadCards(page)).toHaveText([/첫째.*위로 올라가요/, /둘째/]);
+
+  await (await asPro.customer.connect()).say(asPro.threadId, '전문가님?');
+  await page.getByRole('button', { name: /전문가 모드에 안 읽은 메시지가 1개/ }).click();
+  await expect(tab(page, '내 작업')).toBeVisible();
+  await expect(threadCards(page)).toHaveText([/이손님.*전문가님\?/]);
+});
+
+test('the pinned step takes a deal from its quote to its review', async ({ server, open }) => {
+  const { customer, pro, threadId } = await server.deal();
+  const room = await openRoom(open, customer, threadId);
+  const proRoom = await openRoom(open, pro, threadId);
+  await expect.poll(async () => (await pro.get('/me')).lastMode).toBe('pro');
+
+  await button(proRoom, '견적 수정').click();
+  await proRoom.getByRole('textbox', { name: /예상 금액/ }).fill('30만');
+  await answer(proRoom, '수정한 견적 보내기');
+  await expect(messages(room)).toContainText(/수정한 견적.*30만 원/);
+  await expect(messages(room)).toContainText(/이전 견적.*35만 원/);
+
+  for (const [page, step, news] of [
+    [room, '고용하기', [proRoom, '고용이 확정됐어요 · 30만 원']],
+    [proRoom, '완료 요청하기', [room, '전문가가 완료 확인을 요청했어요']],
+    [room, '작업 완료하기', [proRoom, '작업이 완료됐어요']],
+  ]) {
+    await button(page, step).click();
+    await answer(page, step);
+    await expect(message(...news)).toBeVisible();
+  }
+  await button(room, '후기 쓰기').click();
+  await expect(room).toHaveURL(/\/review$/);
+});
+
+test('a closed thread is read-only and says why', async ({ server, open, passTime }) => {
+  const declined = await server.deal();
+  const proRoom = await openRoom(open, declined.pro, declined.threadId);
+  await declined.customer.post(`/acceptances/${declined.quote.id}/decline`);
+  await expect(shown(proRoom, '견적이 거절되어 대화가 종료됐어요.')).toBeVisible();
+  await expect(composer(proRoom)).toBeHidden();
+
+  const { customer, threadId } = await server.deal('completed');
+  const room = await openRoom(open, customer, threadId);
+  await expect(composer(room)).toBeVisible();
+  await passTime(30 * DAY_MS);
+  await expect(shown(room, '요청이 끝나고 30일이 지나 대화가 종료됐어요.')).toBeVisible();
+
+  await room.goto(`/app/chats/${declined.threadId}`);
+  await expect(shown(room, '지금은 볼 수 없어요')).toBeVisible();
+});
+
+test('Enter while a Korean syllable is composing sends one message', async ({ server, open }) => {
+  const { customer, threadId } = await server.deal();
+  const page = await openRoom(open, customer, threadId);
+  const browser = await page.context().newCDPSession(page);
+  const enter = (type, windowsVirtualKeyCode) =>
+    browser.send('Input.dispatchKeyEvent', {
+      type,
+      key: 'Enter',
+      code: 'Enter',
+      windowsVirtualKeyCode,
+    });
+  async function pressEnterComposing(typed, syllable) {
+    await composer(page).pressSequentially(typed);
+    await browser.send('Input.imeSetComposition', {
+      text: syllable,
+      selectionStart: 1,
+      selectionEnd: 1,
+    });
+    await enter('rawKeyDown', 229);
+  }
+
+  // Most systems finish the syllable, then report the key again.
+  await pressEnterComposing('안녕하세', '요');
+  await browser.send('Input.insertText', { text: '요' });
+  await page.keyboard.press('Enter');
+  await expect(composer(page)).toHaveValue('');
+
+  await pressEnterComposing('반갑습니', '다');
+  await enter('keyUp', 13);
+  await expect(composer(page)).toHaveValue('');
+
+  await composer(page).pressSequentially('첫 줄');
+  await page.keyboard.press('Shift+Enter');
+  await composer(page).pressSequentially('둘째 줄');
+  await page.keyboard.press('Enter');
+  await expect
+    .poll(() => storedTexts(customer, threadId))
+    .toEqual(['안녕하세요', '반갑습니다', '첫 줄\n둘째 줄']);
+});
+
+test('unsent text stays with its thread, and too much of it is not sent', async ({
+  server,
+  open,
+}) => {
+  const { customer, threadId } = await server.deal();
+  const other = await server.deal('quoted', { customer });
+  const page = await openRoom(open, customer, threadId);
+  await composer(page).fill('가'.repeat(2001));
+  await expect(page.getByRole('alert')).toContainText('2,000자까지');
+  await expect(button(page, '보내기')).toBeDisabled();
+
+  await composer(page).fill('쓰다 만 글');
+  await page.goto(`/app/chats/${other.threadId}`);
+  await expect(messages(page)).toBeVisible();
+  await expect(composer(page)).toHaveValue('');
+  await page.goto(`/app/chats/${threadId}`);
+  await expect(composer(page)).toHaveValue('쓰다 만 글');
+});
+
+test('a long press and a swipe both lead to Copy and Report', async ({ server, open }) => {
+  const { customer, pro, threadId } = await server.deal();
+  const { id } = await (await pro.connect()).say(threadId, '계좌는 123-456입니다');
+  const permissions = ['clipboard-read', 'clipboard-write'];
+  const page = await openRoom(open, customer, threadId, { permissions, hasTouch: true });
+  const browser = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) =>
+    browser.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const box = await message(page, '계좌는 123-456입니다').boundingBox();
+  const [x, y] = [box.x + box.width - 4, box.y + box.height / 2];
+
+  await touch('touchStart', { x, y });
+  await expect(heading(page, '메시지')).toBeVisible();
+  await touch('touchEnd');
+  await answer(page, '복사');
+  await expect(shown(page, '메시지를 복사했어요.')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('계좌는 123-456입니다');
+
+  await touch('touchStart', { x, y });
+  for (const distance of [30, 60, 90, 120, 150]) await touch('touchMove', { x: x - distance, y });
+  await touch('touchEnd');
+  await button(messages(page), '신고').click();
+  await expect(page).toHaveURL(new RegExp(`/report/message/${id}`));
+});
+
+test('neither older pages nor new messages move what is being read', async ({ server, open }) => {
+  const { customer, pro, threadId } = await server.deal();
+  const line = await pro.connect();
+  for (let nth = 1; nth <= 130; nth += 1) await line.say(threadId, `${nth}번`);
+  const page = await openRoom(open, customer, threadId);
+  await expect(message(page, '130번')).toBeInViewport();
+
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route(/before=/, (route) => released.then(() => route.continue()));
+  const scrollUpTo = (text) =>
+    expect(async () => {
+      await messages(page).evaluate((list) => list.scrollBy(0, 400));
+      await expect(message(page, text)).toBeInViewport({ timeout: 200 });
+    }).toPass({ intervals: [0] });
+  const placeOf = async (text) => Math.round((await message(page, text).boundingBox()).y);
+
+  await scrollUpTo('91번');
+  const place = await placeOf('95번');
+  release();
+  await expect(message(page, '85번')).toBeAttached();
+  expect(await placeOf('95번')).toBe(place);
+
+  await line.say(threadId, '방금 온\n세 줄짜리\n메시지');
+  await expect(button(page, '새 메시지')).toBeVisible();
+  expect(await placeOf('95번')).toBe(place);
+
+  await scrollUpTo('견적 드립니다.');
+  await button(page, '새 메시지').click();
+  await expect(messages(page).getByText('방금 온')).toBeInViewport();
+  await expect(button(page, '새 메시지')).toBeHidden();
+});

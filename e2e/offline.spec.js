@@ -1,0 +1,158 @@
+import { composer, message, messages, openRoom, send, storedTexts } from './support/chat.js';
+import { expect, pickPhotos, test } from './support/index.js';
+import { button, shown, tab, textbox } from './support/locators.js';
+
+const offlineBanner = (page) => shown(page, '오프라인이에요');
+
+const storedFor = (page, user, name) =>
+  page.evaluate((key) => localStorage.getItem(key), `ilson.account.${user.id}.${name}`);
+
+/**
+ * Lets the app's own files load, as they do on a phone, while its calls are `refused` or `ignored`.
+ * Returns the function that mends the network.
+ */
+async function breakCalls(page, how) {
+  let isBroken = true;
+  await page.route(
+    ({ pathname }) => !pathname.startsWith('/app/'),
+    (route) => (isBroken ? how === 'refused' && route.abort() : route.continue()),
+  );
+  await page.routeWebSocket(/socket\.io/, (socket) =>
+    isBroken ? how === 'refused' && socket.close() : socket.connectToServer(),
+  );
+  return () => (isBroken = false);
+}
+
+test('check 12: offline message', async ({ server, open }) => {
+  const { customer, pro, threadId } = await server.deal();
+  const page = await openRoom(open, customer, threadId);
+  const proRoom = await openRoom(open, pro, threadId);
+
+  await page.context().setOffline(true);
+  await expect(offlineBanner(page)).toBeVisible();
+  await send(page, '지하철이라 잘 안 터져요');
+  await expect(button(page, '재전송')).toBeVisible();
+  await expect(button(page, '고용하기')).toBeDisabled();
+  await send(proRoom, '그동안 온 말');
+
+  await page.context().setOffline(false);
+  await expect(message(page, '그동안 온 말')).toBeVisible();
+  expect(await storedTexts(pro, threadId)).toEqual(['그동안 온 말']);
+
+  await button(page, '재전송').click();
+  await expect(message(page, '읽음')).toBeVisible();
+  await expect(button(page, '재전송')).toBeHidden();
+  await expect(message(proRoom, '지하철이라 잘 안 터져요')).toHaveCount(1);
+  await expect(message(page, '지하철이라 잘 안 터져요')).toHaveCount(1);
+  expect(await storedTexts(pro, threadId)).toEqual(['그동안 온 말', '지하철이라 잘 안 터져요']);
+});
+
+test('a queued photo and text survive a restart, and arrive in order', async ({ server, open }) => {
+  const { customer, pro, threadId } = await server.deal();
+  const page = await openRoom(open, customer, threadId);
+  await page.context().setOffline(true);
+  await pickPhotos(button(page, '사진 보내기'));
+  await expect(button(page, '재전송')).toBeVisible();
+  await send(page, '이 부분이에요');
+  await expect(button(page, '재전송')).toHaveCount(2);
+
+  await page.context().setOffline(false);
+  await page.reload();
+  await expect(button(messages(page), '사진').locator('img')).toHaveJSProperty('naturalWidth', 800);
+  await button(page, '재전송').first().click();
+  await expect.poll(() => storedFor(page, customer, 'outbox')).toBe('[]');
+  const { items } = await pro.get(`/threads/${threadId}/messages`);
+  expect(items.map(({ type }) => type)).toEqual(['system', 'image', 'text']);
+});
+
+test('a message to a thread that closed meanwhile shows the reason', async ({ server, open }) => {
+  const { customer, pro, quote, threadId } = await server.deal();
+  const page = await openRoom(open, customer, threadId);
+  await page.context().setOffline(true);
+  await expect(offlineBanner(page)).toBeVisible();
+  await send(page, '아직 계세요?');
+  await pro.post(`/acceptances/${quote.id}/withdraw`);
+  await page.context().setOffline(false);
+  await expect(composer(page)).toBeHidden();
+  await button(page, '재전송').click();
+  await expect(message(page, '종료된 대화라 보낼 수 없어요.')).toBeVisible();
+  await expect(button(page, '재전송')).toBeHidden();
+});
+
+for (const how of ['refused', 'ignored']) {
+  test(`what was seen opens after a cold start while calls are ${how}`, async ({
+    server,
+    open,
+  }) => {
+    const { customer, pro, threadId } = await server.deal();
+    const line = await pro.connect();
+    await line.say(threadId, '저장될 말');
+    await line.say(threadId, '마지막 말');
+    const page = await open(customer, '/app/requests');
+
+    async function visitEverything() {
+      await page.getByRole('button', { name: /입주·이사 청소/ }).click();
+      await expect(shown(page, '다음 달에 이사 들어갈 집입니다')).toBeVisible();
+      await button(page, '뒤로').click();
+      await page.getByRole('button', { name: /^알림(,|$)/ }).click();
+      await expect(shown(page, '새 견적이 도착했어요')).toBeVisible();
+      await button(page, '뒤로').click();
+      await tab(page, '채팅').click();
+      await page.getByRole('button', { name: /마지막 말/ }).click();
+      await expect(message(page, '저장될 말')).toBeVisible();
+    }
+    await visitEverything();
+    await expect.poll(() => storedFor(page, customer, 'cache')).toContain('저장될 말');
+
+    const mend = await breakCalls(page, how);
+    await page.goto('/app/requests');
+    await visitEverything();
+    await expect(offlineBanner(page)).toBeVisible();
+
+    await line.say(threadId, '그사이 온 말');
+    mend();
+    await expect(message(page, '그사이 온 말')).toBeVisible({ timeout: 30_000 });
+    await expect(offlineBanner(page)).toBeHidden();
+  });
+}
+
+test("an expired token keeps the account's unsent work, and shows it to nobody else", async ({
+  server,
+  open,
+}) => {
+  const { customer, threadId } = await server.deal();
+  const stranger = await server.customer('다른 사람');
+  const page = await openRoom(open, customer, threadId);
+  async function signIn({ phone }) {
+    await textbox(page, '휴대폰 번호').fill(phone);
+    await button(page, '인증번호 받기').click();
+    await page
+      .getByRole('textbox', { name: /인증번호/ })
+      .first()
+      .fill('000000');
+  }
+  await page.context().setOffline(true);
+  await expect(offlineBanner(page)).toBeVisible();
+  await send(page, '나만 볼 말');
+  await composer(page).fill('쓰던 말');
+  await customer.post('/auth/sign-out');
+  await page.context().setOffline(false);
+
+  await signIn(stranger);
+  await button(page, '돌아가기').click();
+  await tab(page, '채팅').click();
+  await expect(shown(page, '아직 채팅이 없어요')).toBeVisible();
+  await expect.poll(() => storedFor(page, stranger, 'cache')).toContain('"threads"');
+  expect(await storedFor(page, stranger, 'cache')).not.toMatch(
+    /반짝 클린|견적 드립니다|나만 볼 말/,
+  );
+  expect(await storedFor(page, customer, 'cache')).toBeNull();
+
+  const { token } = JSON.parse(await page.evaluate(() => localStorage.getItem('ilson.session')));
+  await page.request.post('/auth/sign-out', { headers: { authorization: `Bearer ${token}` } });
+  await signIn(customer);
+  await page.getByRole('button', { name: /보내지 못한 메시지가 있어요/ }).click();
+  await expect(composer(page)).toHaveValue('쓰던 말');
+  await button(page, '재전송').click();
+  await expect(message(page, '전송됨')).toBeVisible();
+});
