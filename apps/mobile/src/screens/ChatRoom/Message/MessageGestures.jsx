@@ -106,6 +106,8 @@ export default function MessageGestures({ message, isOwn, children }) {
               actions.find(({ name }) => name === nativeEvent.actionName)?.run()
             }
             onContextMenu={() => setIsListed(hasActions)}
+            // A browser would turn the lifting finger into a click, and dismiss the sheet.
+            onTouchEnd={(event) => isListed && event.cancelable && event.preventDefault()}
           >
             {children}
           </View>
