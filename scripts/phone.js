@@ -1,9 +1,10 @@
 // `npm run phone`: the demo, open to the local network, beside Expo's dev server.
 import { fileURLToPath } from 'node:url';
 import { installDependencies } from './lib/install.js';
-import { CLI, exitCode, EXPO_ENV, MOBILE, say, start } from './lib/shell.js';
+import { CLI, exitCode, EXPO_ENV, MOBILE, say, start, stopWithNpm } from './lib/shell.js';
 import { buildWebApp } from './lib/webBuild.js';
 
+stopWithNpm();
 await installDependencies();
 await buildWebApp();
 

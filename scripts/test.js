@@ -2,7 +2,7 @@
 import { obtainChromium } from './lib/chromium.js';
 import { installDependencies } from './lib/install.js';
 import { findPostgres, startThrowawayPostgres } from './lib/postgres.js';
-import { fail, MOBILE, run, runTool, say, sourceFiles } from './lib/shell.js';
+import { fail, MOBILE, run, runTool, say, sourceFiles, stopWithNpm } from './lib/shell.js';
 import { buildWebApp } from './lib/webBuild.js';
 
 const notes = [];
@@ -41,6 +41,7 @@ const unknown = names.find((name) => !Object.hasOwn(SUITES, name));
 if (unknown)
   fail(`There is no suite "${unknown}". Choose from: ${Object.keys(SUITES).join(', ')}.`);
 
+stopWithNpm();
 await installDependencies();
 
 const results = [];

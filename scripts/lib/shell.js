@@ -22,6 +22,13 @@ export function fail(line) {
   process.exit(1);
 }
 
+/** npm hands a SIGTERM to the shell between it and this process, and some shells just die of it. */
+export function stopWithNpm() {
+  if (!process.env.npm_lifecycle_event) return;
+  const shell = process.ppid;
+  setInterval(() => process.ppid !== shell && process.kill(process.pid, 'SIGTERM'), 200).unref();
+}
+
 export function start(command, args, { env, ...options } = {}) {
   return spawn(command, args, {
     cwd: ROOT,

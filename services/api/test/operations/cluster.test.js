@@ -80,14 +80,21 @@ test('two processes on one PostgreSQL', { skip }, async (t) => {
     await say('복구 직후');
     // Events may have been missed, so the socket is dropped, which makes an app catch up.
     await oldSocket.closed;
-    const newSocket = await eventually(() => reader.connect());
     const missed = await reader.get(`/threads/${threadId}/messages?after=1`);
     assert.deepEqual(
       missed.items.map(({ body }) => body),
       ['복구 직후'],
     );
-    await say('다시 실시간');
-    await newSocket.waitFor('message.new', ({ body }) => body === '다시 실시간');
+
+    // Each process may drop its sockets once more as the other recovers.
+    let attempt = 0;
+    await eventually(async () => {
+      const socket = await reader.connect();
+      const line = `다시 실시간 ${++attempt}`;
+      await say(line);
+      const arrival = socket.waitFor('message.new', ({ body }) => body === line);
+      assert.equal((await Promise.race([arrival, socket.closed])).body, line);
+    });
   });
 
   await t.test('neither has crashed, and both stop cleanly', async () => {

@@ -22,9 +22,8 @@ for (const database of DATABASES) {
     for (let round = 0; round < KILLS[database]; round++) {
       const traffic = startTraffic(server, pros);
       await traffic.afterWrites(45 - round * 2);
-      traffic.stop();
-      await server.stop('SIGKILL');
-      records.push(...traffic.soFar());
+      const [acknowledged] = await Promise.all([traffic.stop(), server.stop('SIGKILL')]);
+      records.push(...acknowledged);
       await server.start();
     }
     assert.ok(records.some(({ status }) => status === 'completed'));

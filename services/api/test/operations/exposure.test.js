@@ -29,19 +29,27 @@ async function serverFor(t, options) {
 }
 
 test('while 000000 signs in, only this computer is served, over HTTP and the socket', async (t) => {
-  const customer = await (await serverFor(t)).customer();
+  const server = await serverFor(t);
+  const customer = await server.customer();
+  // Injected, since `fetch` will not send a Host of the caller's choosing.
+  const get = (url, headers) =>
+    server.app.inject({ url, headers: { authorization: `Bearer ${customer.token}`, ...headers } });
   const connect = (extraHeaders) =>
     customer.connect({ extraHeaders, auth: { token: customer.token } });
 
   for (const headers of FROM_ELSEWHERE) {
     for (const url of ['/me', '/health', '/app/']) {
-      const { status, body } = await customer.call('GET', url, undefined, headers);
-      assert.deepEqual([status, body], [403, { error: 'local_only' }], JSON.stringify(headers));
+      const { statusCode, body } = await get(url, headers);
+      assert.deepEqual(
+        [statusCode, JSON.parse(body)],
+        [403, { error: 'local_only' }],
+        JSON.stringify(headers),
+      );
     }
     await assert.rejects(connect(headers));
   }
   for (const headers of FROM_THIS_COMPUTER) {
-    assert.equal((await customer.call('GET', '/me', undefined, headers)).status, 200);
+    assert.equal((await get('/me', headers)).statusCode, 200);
     await connect(headers);
   }
 });
@@ -59,7 +67,7 @@ test("a proxy's word on the caller's address counts only under TRUST_PROXY", asy
     });
     const statuses = [];
     for (const address of ['192.0.2.1', '192.0.2.2']) {
-      const headers = { host: 'ilson.example', 'x-forwarded-for': address };
+      const headers = { 'x-forwarded-for': address };
       const body = { phone: newPhone() };
       statuses.push((await anonymous.call('POST', '/auth/sms/request', body, headers)).status);
     }

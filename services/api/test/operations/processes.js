@@ -36,25 +36,6 @@ function launch(args, env) {
   return { child, ended };
 }
 
-/** Fastify's `inject` over real HTTP, so that the API tests' client works on another process. */
-const injectOverHttp = (server) =>
-  async function inject({ method, url, payload, headers }) {
-    const isJson = payload !== undefined && !(payload instanceof FormData);
-    const reply = await fetch(server.url + url, {
-      method,
-      headers: { ...(isJson && { 'content-type': 'application/json' }), ...headers },
-      body: isJson ? JSON.stringify(payload) : payload,
-    });
-    const rawPayload = Buffer.from(await reply.arrayBuffer());
-    const json = () => JSON.parse(rawPayload);
-    return {
-      statusCode: reply.status,
-      headers: Object.fromEntries(reply.headers),
-      rawPayload,
-      json,
-    };
-  };
-
 /**
  * An empty data folder and database, with the means to run `ilson` on them. Everything is stopped
  * and removed when the test `t` ends.
@@ -104,7 +85,6 @@ export async function createDeployment(t, { database = 'sqlite', env: sharedEnv 
       /** The same person, calling this process. */
       as: (person) => createClient(server, person.token),
     };
-    server.app = { inject: injectOverHttp(server) };
     await server.start();
     return Object.assign(server, createCast(server), { anonymous: createClient(server) });
   }
