@@ -1,11 +1,11 @@
 import { seoulDay, shiftDay } from '@ilson/domain';
 import { expect, MAPO, MOVE_IN_CLEANING, pickPhotos, test } from './support/index.js';
+import { answer, button, radio, tab, textbox } from './support/locators.js';
 
 const HAEUNDAE = '26350';
 const BUNDANG = '41135';
 const HOME_MOVE = 'moving.home';
 
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const cards = (page) => page.getByRole('article');
 const described = (label) => ({
   description: `${label} 요청입니다. 구석구석 꼼꼼하게 부탁드립니다.`,
@@ -33,7 +33,7 @@ test('check 5: unverified pro', async ({ server, open }) => {
 
   await cards(page).getByText('입주·이사 청소').click();
   await button(page, '견적 보내기').click();
-  await button(page.getByRole('dialog'), '사업자등록 확인받기').click();
+  await answer(page, '사업자등록 확인받기');
 
   await expect(page).toHaveURL(/\/verification$/);
 });
@@ -105,11 +105,11 @@ test('filters narrow the feed by service and date, and keep flexible requests', 
   );
 
   await button(page, '모든 날짜').click();
-  await page.getByRole('radio', { name: '7일 이내' }).click();
+  await radio(page, '7일 이내').click();
   await expect(cards(page)).toHaveText([/아무 때/, /가까운 날/]);
 
   await button(page, '모든 서비스').click();
-  await page.getByRole('radio', { name: '가정 이사' }).click();
+  await radio(page, '가정 이사').click();
   await expect(page.getByText('조건에 맞는 요청이 없어요')).toBeVisible();
 
   await button(page, '필터 지우기').click();
@@ -183,7 +183,7 @@ test('a first pro profile leads to the feed, and a change shows there at once', 
   await pickPhotos(page.getByRole('button', { name: /프로필 사진/ }));
   await button(page, '서비스 고르기').click();
   await tick('이사 전체');
-  await page.getByRole('textbox', { name: '서비스 검색' }).fill('입주청소');
+  await textbox(page, '서비스 검색').fill('입주청소');
   await tick('입주·이사 청소');
   await closeSheet();
 
@@ -192,7 +192,7 @@ test('a first pro profile leads to the feed, and a change shows there at once', 
   await expect(page.getByRole('dialog').getByRole('alert')).toContainText('5곳까지');
   await tick('서울 전체');
   await closeSheet();
-  await page.getByRole('textbox', { name: '경력' }).fill('3년');
+  await textbox(page, '경력').fill('3년');
   await button(page, '저장하고 요청 보기').click();
 
   await expect(cards(page)).toHaveText([/마포 요청/]);
@@ -210,7 +210,7 @@ test('a first pro profile leads to the feed, and a change shows there at once', 
   await button(page, '서비스·지역 설정').click();
   await button(page, '서울 빼기').click();
   await button(page, '지역 고르기').click();
-  await page.getByRole('tab', { name: '경기' }).click();
+  await tab(page, '경기').click();
   await tick('성남시 전체');
   await closeSheet();
   await button(page, '뒤로').click();

@@ -1,15 +1,13 @@
 import { LIMITS } from '@ilson/domain';
 import { expect, test } from './support/index.js';
+import { answer, button, heading, radio, shown, tab, textbox } from './support/locators.js';
 
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
-const field = (page, name) => page.getByRole('textbox', { name });
 const quoteOf = (page, name) => page.getByRole('article', { name });
-const shown = (page, text) => page.getByText(text).filter({ visible: true });
 const dialog = (page) => page.getByRole('dialog');
 const detailOf = (request) => `/app/requests/${request.id}`;
 
 async function say(page, text) {
-  await field(page, '메시지').fill(text);
+  await textbox(page, '메시지 입력').fill(text);
   await button(page, '보내기').click();
 }
 
@@ -17,15 +15,15 @@ test('check 7: accepting', async ({ server, open }) => {
   const [customer, pro] = [await server.customer(), await server.pro()];
   const request = await customer.postRequest();
   const customerPage = await open(customer, detailOf(request));
-  await expect(customerPage.getByRole('heading', { name: '받은 견적 0' })).toBeVisible();
+  await expect(heading(customerPage, '받은 견적 0')).toBeVisible();
 
   const proPage = await open(pro, detailOf(request));
   await button(proPage, '견적 보내기').click();
-  await field(proPage, '견적 메시지').fill('세 명이 네 시간 작업합니다.');
+  await textbox(proPage, '견적 메시지').fill('세 명이 네 시간 작업합니다.');
   await button(proPage, '보내고 채팅 시작').click();
   await expect(proPage).toHaveURL(/\/chats\/.+/);
 
-  await expect(customerPage.getByRole('heading', { name: '받은 견적 1' })).toBeVisible();
+  await expect(heading(customerPage, '받은 견적 1')).toBeVisible();
   await expect(quoteOf(customerPage, '반짝 클린')).toContainText(/상담 후 결정.*세 명이 네 시간/);
   expect((await customer.get('/notifications')).items).toMatchObject([{ type: 'quote_sent' }]);
 
@@ -44,8 +42,8 @@ test('check 8: hiring', async ({ server, open }) => {
   const page = await open(customer, detailOf(request));
 
   await button(quoteOf(page, '반짝 클린'), '고용하기').click();
-  await expect(dialog(page)).toContainText(/반짝 클린.*입주·이사 청소.*35만 원/);
-  await button(dialog(page), '고용하기').click();
+  await expect(dialog(page)).toContainText(/반짝 클린.*35만 원.*입주·이사 청소/);
+  await answer(page, '고용하기');
 
   await expect(page.getByText('진행 중', { exact: true })).toBeInViewport();
   await expect(page.getByRole('button', { name: /새집 청소.*다른 전문가 고용/ })).toBeVisible();
@@ -86,13 +84,13 @@ test('five quotes compare side by side, sort, and can be declined', async ({ ser
     '라, 부가세: 포함',
   );
 
-  await page.getByRole('radio', { name: '평점순' }).click();
+  await radio(page, '평점순').click();
   await expect(prices).toHaveText(['42만', '29만최저가', '35.5만', '38만', '상담 후 결정']);
 
   await button(table, '가').click();
   await expect(quoteOf(page, '가')).toBeInViewport({ ratio: 0.9 });
   await button(quoteOf(page, '가'), '거절').click();
-  await button(dialog(page), '거절하기').click();
+  await answer(page, '거절하기');
   await expect(prices).toHaveText(['42만', '35.5만최저가', '38만', '상담 후 결정']);
 
   await quoteOf(page, '라')
@@ -110,20 +108,20 @@ test('a quote revised behind the hire dialog is not hired unseen', async ({ serv
 
   const proPage = await open(pro, detailOf(request));
   await button(proPage, '견적 수정').click();
-  await field(proPage, '예상 금액').fill('45만');
+  await textbox(proPage, '예상 금액').fill('45만');
   await expect(dialog(proPage)).toContainText('45만 원');
   await proPage.getByRole('checkbox', { name: '부가세' }).click();
   await button(proPage, '수정한 견적 보내기').click();
 
   await expect(page.getByText('45만 원', { exact: true })).toBeVisible();
   await expect(dialog(page)).toContainText('35만 원');
-  await button(dialog(page), '고용하기').click();
+  await answer(page, '고용하기');
   await expect(dialog(page)).toContainText('전문가가 방금 견적을 바꿨어요');
-  await button(dialog(page), '닫기').click();
+  await answer(page, '닫기');
 
   await button(page, '고용하기').click();
-  await expect(dialog(page)).toContainText(/포함부가세.*45만 원/);
-  await button(dialog(page), '고용하기').click();
+  await expect(dialog(page)).toContainText(/45만 원.*포함부가세/);
+  await answer(page, '고용하기');
   await expect(proPage.getByText('이 견적으로 고용됐어요')).toBeVisible();
   await expect(button(proPage, '견적 수정')).toBeHidden();
 });
@@ -138,10 +136,10 @@ test('hiring a pro who was just suspended is refused with the reason', async ({ 
   await server.suspend(pro);
 
   await button(page, '고용하기').click();
-  await button(dialog(page), '고용하기').click();
+  await answer(page, '고용하기');
   await expect(dialog(page)).toContainText('이 전문가는 지금 일을 맡을 수 없어요.');
-  await button(dialog(page), '닫기').click();
-  await expect(page.getByRole('heading', { name: '받은 견적 0' })).toBeVisible();
+  await answer(page, '닫기');
+  await expect(heading(page, '받은 견적 0')).toBeVisible();
 });
 
 test('a note can end in 풋 at the limit, and is never lost unasked', async ({ server, open }) => {
@@ -149,14 +147,14 @@ test('a note can end in 풋 at the limit, and is never lost unasked', async ({ s
   const request = await customer.postRequest();
   const page = await open(pro, detailOf(request));
   await button(page, '견적 보내기').click();
-  const note = field(page, '견적 메시지');
+  const note = textbox(page, '견적 메시지');
   const opening = '가'.repeat(LIMITS.quoteNote.max - 1);
 
   await note.fill(`${opening}나다`);
-  await field(page, '예상 금액').fill('30~40만');
+  await textbox(page, '예상 금액').fill('30~40만');
   await button(page, '보내고 채팅 시작').click();
   await expect(dialog(page).getByRole('alert')).toHaveText([/금액 하나만/, /300자까지/]);
-  await field(page, '예상 금액').fill('350,000원');
+  await textbox(page, '예상 금액').fill('350,000원');
 
   await note.fill(opening);
   const keyboard = await page.context().newCDPSession(page);
@@ -166,13 +164,28 @@ test('a note can end in 풋 at the limit, and is never lost unasked', async ({ s
   await keyboard.send('Input.insertText', { text: '풋' });
   await expect(page.getByText('300/300')).toBeVisible();
 
-  await button(dialog(page), '닫기').click();
+  await answer(page, '닫기');
   await button(page, '계속 쓰기').click();
   await button(page, '보내고 채팅 시작').click();
   await expect(page).toHaveURL(/\/chats\/.+/);
   expect((await customer.get(`/requests/${request.id}`)).acceptances).toMatchObject([
     { note: `${opening}풋`, priceKrw: 350_000 },
   ]);
+});
+
+test("the browser's Back asks before it drops a typed quote", async ({ server, open }) => {
+  const [customer, pro] = [await server.customer(), await server.pro()];
+  await customer.postRequest();
+  await pro.patch('/me', { lastMode: 'pro' });
+  const page = await open(pro, '/app/feed');
+  await page.getByRole('article').getByText('입주·이사 청소').click();
+  await button(page, '견적 보내기').click();
+  await textbox(page, '견적 메시지').fill('쓰던 내용');
+
+  await page.evaluate(() => history.back());
+  await page.getByRole('button', { name: /계속/ }).click();
+
+  await expect(textbox(page, '견적 메시지')).toHaveValue('쓰던 내용');
 });
 
 test('a quote edited after its reply was lost arrives once, as edited', async ({
@@ -186,10 +199,10 @@ test('a quote edited after its reply was lost arrives once, as edited', async ({
   await page.route('**/acceptances', loseReply, { times: 1 });
 
   await button(page, '견적 보내기').click();
-  await field(page, '견적 메시지').fill('처음 쓴 내용');
+  await textbox(page, '견적 메시지').fill('처음 쓴 내용');
   await button(page, '보내고 채팅 시작').click();
   await expect(dialog(page)).toContainText('서버에 연결하지 못했어요');
-  await field(page, '견적 메시지').fill('고쳐 쓴 내용');
+  await textbox(page, '견적 메시지').fill('고쳐 쓴 내용');
   await button(page, '보내고 채팅 시작').click();
 
   await expect(page).toHaveURL(/\/chats\/.+/);
@@ -204,12 +217,12 @@ test('a pro is told before withdrawing that they cannot quote again', async ({ s
 
   await button(page, '철회하기').click();
   await expect(dialog(page)).toContainText('다시 견적을 보낼 수 없어요');
-  await button(dialog(page), '철회하기').click();
+  await answer(page, '철회하기');
 
   await expect(page.getByText('철회한 요청에는 다시 견적을 보낼 수 없어요.')).toBeVisible();
   await expect(page.getByRole('button', { name: /견적 (보내기|수정)/ })).toBeHidden();
   await button(page, '뒤로').click();
-  await page.getByRole('tab', { name: '내 작업' }).click();
+  await tab(page, '내 작업').click();
   await expect(page.getByRole('article')).toHaveText([/견적 철회/]);
 });
 

@@ -48,15 +48,15 @@ export function useDealActions({ request, quote, pro }) {
   function termsOfHire() {
     const { included, excluded } = format.costItems(subcategory.costItems, quote.includes);
     return [
-      { label: t('deal.terms.service'), value: format.categoryName(subcategory) },
-      { label: t('deal.terms.schedule'), value: format.schedule(request) },
-      { label: t('deal.terms.included'), value: included },
-      { label: t('deal.terms.excluded'), value: excluded },
       {
         label: t('deal.terms.price'),
         value: format.price(quote.priceKrw, subcategory.priceUnit),
         isKey: true,
       },
+      { label: t('deal.terms.service'), value: format.categoryName(subcategory) },
+      { label: t('deal.terms.schedule'), value: format.schedule(request) },
+      { label: t('deal.terms.included'), value: included },
+      { label: t('deal.terms.excluded'), value: excluded },
     ].filter(({ value }) => value);
   }
 

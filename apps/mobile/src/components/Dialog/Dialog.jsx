@@ -35,30 +35,30 @@ export default function Dialog({
   return (
     <Overlay label={title} onDismiss={dismiss} style={styles.centre}>
       <View style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView tabIndex={facts && 0} contentContainerStyle={styles.content}>
           <Text role="heading" variant="section">
             {title}
           </Text>
           {details}
           {facts && <Facts facts={facts} />}
           {message && <Text color="soft">{message}</Text>}
-          {error && <Notice tone="danger" message={format.refusal(error.code)} />}
-          <Stack gap="xs" style={styles.actions}>
-            {!isRefused && (
-              <Button
-                label={confirmLabel}
-                variant={destructive ? 'danger' : 'primary'}
-                busy={isPending}
-                onPress={() => mutate()}
-              />
-            )}
-            <Button
-              label={isRefused ? t('common.close') : (cancelLabel ?? t('common.goBack'))}
-              variant={isRefused ? 'outline' : 'quiet'}
-              onPress={dismiss}
-            />
-          </Stack>
         </ScrollView>
+        <Stack gap="xs" style={styles.actions}>
+          {error && <Notice tone="danger" message={format.refusal(error.code)} />}
+          {!isRefused && (
+            <Button
+              label={confirmLabel}
+              variant={destructive ? 'danger' : 'primary'}
+              busy={isPending}
+              onPress={() => mutate()}
+            />
+          )}
+          <Button
+            label={isRefused ? t('common.close') : (cancelLabel ?? t('common.goBack'))}
+            variant={isRefused ? 'outline' : 'quiet'}
+            onPress={dismiss}
+          />
+        </Stack>
       </View>
     </Overlay>
   );

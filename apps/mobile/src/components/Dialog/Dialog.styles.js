@@ -10,9 +10,9 @@ export default StyleSheet.create({
     borderRadius: radius.sheet,
     backgroundColor: colors.card,
   },
-  content: { gap: space.md, padding: space.xl, paddingBottom: space.lg },
+  content: { gap: space.md, padding: space.xl, paddingBottom: space.md },
   facts: { padding: space.lg, borderRadius: radius.control, backgroundColor: colors.page },
   fact: { alignItems: 'baseline' },
   value: { flex: 1, textAlign: 'right' },
-  actions: { marginTop: space.sm },
+  actions: { paddingHorizontal: space.xl, paddingTop: space.sm, paddingBottom: space.lg },
 });

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCatalogue } from '../../hooks/useCatalogue';
 import { useFormat } from '../../hooks/useFormat';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSendQuote } from '../../hooks/useSendQuote';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { layout } from '../../theme';
@@ -57,6 +58,8 @@ export default function QuoteSheet({ request, quote: givenQuote, onClose, onSent
     },
   });
   const { isDirty } = form.formState;
+  // A browser's Back leaves the screen under the sheet.
+  useLeaveGuard(isDirty);
 
   return (
     <Sheet

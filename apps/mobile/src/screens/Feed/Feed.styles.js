@@ -3,7 +3,7 @@ import { colors, radius, shadows, space } from '../../theme';
 
 export default StyleSheet.create({
   filters: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
-  overList: { position: 'absolute', top: space.md, alignSelf: 'center' },
+  overList: { position: 'absolute', top: 0, alignSelf: 'center' },
   pill: { paddingHorizontal: space.lg, borderRadius: radius.round, ...shadows.floating },
   card: { gap: 0, padding: 0 },
   cardBody: { gap: space.md, padding: space.lg, paddingBottom: space.md },

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import {
   Avatar,
   Button,
@@ -39,18 +40,18 @@ export default function QuoteCard({ request, quote, isLowest, ref }) {
         <Row gap="md">
           <Avatar person={pro} />
           <Stack gap="xs" style={layout.fill}>
-            <Row wrap style={styles.tightLines}>
+            <View style={styles.flow}>
               <Text variant="strong" style={layout.shrink}>
                 {name}
               </Text>
               <VerifiedBadge pro={pro} />
-            </Row>
-            <Row wrap style={styles.tightLines}>
+            </View>
+            <View style={styles.flow}>
               <Rating pro={pro} />
               <Text variant="meta" color="soft">
                 {t('quotes.jobsDone', { count: pro.completedCount })}
               </Text>
-            </Row>
+            </View>
           </Stack>
           <Icon name="chevron-forward" size={18} color="muted" />
         </Row>

@@ -3,7 +3,6 @@ import { Pill, Row, Stack, Text } from '../../components';
 import { useCatalogue } from '../../hooks/useCatalogue';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
-import { layout } from '../../theme';
 import styles from './RequestDetail.styles';
 
 /** A quote's price, what that includes, and its note: the same for the customer and its pro. */
@@ -32,22 +31,12 @@ export default function QuoteTerms({ request, quote, isLowest }) {
         {Object.entries({ included, excluded }).map(
           ([kind, items]) =>
             items !== '' && (
-              <Row key={kind} style={styles.fromTop}>
-                <Text
-                  variant="label"
-                  color={kind === 'included' ? 'primaryDark' : 'muted'}
-                  style={styles.termName}
-                >
+              <Text key={kind} variant="detail" color={kind === 'included' ? 'text' : 'muted'}>
+                <Text variant="label" color={kind === 'included' ? 'primaryDark' : 'muted'}>
                   {t(`deal.terms.${kind}`)}
                 </Text>
-                <Text
-                  variant="detail"
-                  color={kind === 'included' ? 'text' : 'muted'}
-                  style={layout.fill}
-                >
-                  {items}
-                </Text>
-              </Row>
+                {`  ${items}`}
+              </Text>
             ),
         )}
       </Stack>
