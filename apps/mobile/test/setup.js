@@ -8,3 +8,5 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// Expo's own mock gives zeros, which would make every id the same.
+jest.mock('expo-crypto', () => ({ getRandomValues: (array) => crypto.getRandomValues(array) }));

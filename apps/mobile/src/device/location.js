@@ -1,5 +1,6 @@
 import { Refusal } from '@ilson/domain';
 import * as Location from 'expo-location';
+import { loadRegionPoints } from './regionPoints';
 
 const FIX_TIMEOUT_MS = 15_000;
 
@@ -19,9 +20,6 @@ const roughPosition = () =>
 export async function locateRegion() {
   const { granted } = await Location.requestForegroundPermissionsAsync();
   if (!granted) throw new Refusal('permission_denied');
-  const [{ coords }, { nearestRegion }] = await Promise.all([
-    roughPosition(),
-    import('@ilson/domain/nearest-region'),
-  ]);
+  const [{ coords }, { nearestRegion }] = await Promise.all([roughPosition(), loadRegionPoints()]);
   return nearestRegion(coords);
 }

@@ -110,7 +110,7 @@ export default category(
       },
       questions: [
         carModel,
-        many('damage', '손상 | Damage', '어떻게 상했나요? | What is the damage?', {
+        many('damage', '손상 | Damage', '어떻게 손상됐나요? | What is the damage?', {
           scratch: '긁힘 | Scratches',
           ding: '문콕 | Door dings',
           dent: '찌그러짐 | Dents',
@@ -125,12 +125,17 @@ export default category(
           roof: '지붕 | Roof',
           wheel: '휠·사이드미러 | Wheel or mirror',
         }).card(),
-        one('payer', '비용 처리 | Payment', '보험으로 처리하나요? | Is insurance paying?', {
-          self: '직접 부담 | I am paying',
-          mine: '내 보험 | My insurer',
-          theirs: '상대 보험 | The other insurer',
-          undecided: '견적 보고 결정 | Depends on the quote',
-        }),
+        one(
+          'payer',
+          '비용 처리 | Payment',
+          '수리비는 어떻게 처리하세요? | Who pays for the repair?',
+          {
+            self: '직접 부담 | I am paying',
+            mine: '내 보험 | My insurer',
+            theirs: '상대 보험 | The other insurer',
+            undecided: '견적 보고 결정 | Depends on the quote',
+          },
+        ),
         drivable,
       ],
     }),

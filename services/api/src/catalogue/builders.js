@@ -13,15 +13,6 @@ export const none = '없어요 | None';
 /** In a multiple choice, picking one of these clears the other picks. */
 const EXCLUSIVE_VALUES = ['none', 'unsure'];
 
-/** A feed card shows an option without its question, so the catch-alls must name their subject. */
-function standingAlone(option, short) {
-  const label = {
-    [bilingual(unsure).ko]: { ko: `${short.ko} 잘 모름`, en: `${short.en} not known` },
-    [bilingual(other).ko]: { ko: `그 밖의 ${short.ko}`, en: `Other ${short.en.toLowerCase()}` },
-  }[option.label.ko];
-  return label ? { ...option, label } : option;
-}
-
 /** A required question. Each method returns a changed copy, so shared questions stay intact. */
 function question(field) {
   const changed = (changes) => question({ ...field, ...changes });
@@ -29,8 +20,7 @@ function question(field) {
   return {
     field,
     optional: () => changed({ required: false }),
-    card: () =>
-      changed({ onCard: true, ...withOptions((option) => standingAlone(option, field.short)) }),
+    card: () => changed({ onCard: true }),
     when: (key, ...values) => changed({ showIf: { key, in: values } }),
     worded: (text) => changed({ label: bilingual(text) }),
     help: (text) => changed({ help: bilingual(text) }),

@@ -119,7 +119,7 @@ export default category(
         one(
           'timing',
           '신고 상황 | Timing',
-          '신고는 어떤 상황인가요? | Where does the filing stand?',
+          '지금 어떤 상황인가요? | Where does the filing stand?',
           {
             onTime: '기한 전이에요 | Before the deadline',
             late: '기한이 지났어요 | Late',
@@ -328,7 +328,7 @@ export default category(
           fifties: '50대 | 50s',
           older: '60대 이상 | 60 or over',
         }).card(),
-        one('scope', '상담 대상 | Scope', '누구의 재무를 볼까요? | Whose finances?', {
+        one('scope', '상담 대상 | Scope', '누구를 위한 상담인가요? | Whose finances?', {
           self: '본인 | Just mine',
           couple: '부부 | A couple’s',
           family: '자녀 있는 가족 | A family’s',

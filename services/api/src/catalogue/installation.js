@@ -202,9 +202,9 @@ export default category(
           '인치 | inches',
           [19, 120],
         ).card(),
-        one('method', '설치 방식 | Method', '벽에 구멍을 내도 되나요? | May the wall be drilled?', {
-          drill: '타공 설치 | Drilled mount',
-          noDrill: '무타공 설치 | No-drill mount',
+        one('method', '설치 방식 | Method', '어떻게 달까요? | May the wall be drilled?', {
+          drill: '벽 뚫고 설치 | Drilled mount',
+          noDrill: '뚫지 않고 설치(무타공) | No-drill mount',
         }).card(),
         surface('벽은 어떤 재질인가요? | What is the wall made of?'),
         yesNo(
@@ -237,7 +237,7 @@ export default category(
         yesNo(
           'sameSpot',
           '기존 자리 | Same spot',
-          '원래 조명이 있던 자리에 다나요? | Do they go where lights are now?',
+          '원래 조명이 있던 자리에 설치하나요? | Do they go where lights are now?',
         ),
         highCeiling,
       ],

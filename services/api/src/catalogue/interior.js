@@ -369,7 +369,7 @@ export default category(
           'cm | cm',
           [30, 2000],
         ).card(),
-        one('doors', '문 방식 | Doors', '문은 어떻게 열릴까요? | How should the doors open?', {
+        one('doors', '문 방식 | Doors', '어떤 문을 원하세요? | How should the doors open?', {
           hinged: '여닫이 | Hinged',
           sliding: '슬라이딩·3연동 | Sliding',
           open: '문 없이 | No doors',
@@ -402,7 +402,7 @@ export default category(
         number(
           'spaces',
           '공간 수 | Rooms',
-          '몇 개의 공간을 꾸밀까요? | How many rooms?',
+          '꾸밀 공간은 몇 곳인가요? | How many rooms?',
           '곳 | room(s)',
           [1, 15],
         ).card(),

@@ -17,7 +17,7 @@ const matter = (labels) =>
   one('matter', '사안 | Matter', '어떤 일인가요? | What is it about?', labels).card();
 
 const side = (labels) =>
-  one('side', '입장 | Side', '어느 쪽이세요? | Which side are you on?', labels);
+  one('side', '입장 | Side', '어떤 입장이세요? | Which side are you on?', labels);
 
 const stage = one('stage', '단계 | Stage', '지금 어느 단계인가요? | What stage is it at?', {
   early: '분쟁 전 | No dispute yet',
@@ -103,7 +103,7 @@ export default category(
           seller: '매도인 | Seller',
           other,
         }),
-        amount('걸린 금액은 어느 정도인가요? | How much is at stake?').card(),
+        amount('관련된 금액은 어느 정도인가요? | How much is at stake?').card(),
         stage,
         helpWanted,
         evidence,
@@ -124,7 +124,7 @@ export default category(
           other,
         }),
         side({ claiming: '받을 쪽 | Claiming', defending: '청구받은 쪽 | Defending' }),
-        amount('걸린 금액은 어느 정도인가요? | How much is at stake?').card(),
+        amount('관련된 금액은 어느 정도인가요? | How much is at stake?').card(),
         stage,
         helpWanted,
         evidence,

@@ -68,7 +68,7 @@ const packing = one(
   },
 )
   .help(
-    '포장은 업체가 싸고 풀어요. 반포장은 싸기만, 일반은 나르기만 해요. | With full packing, the crew both packs and unpacks.',
+    '포장이사는 업체가 짐을 싸고 풀어 줘요. 반포장은 싸는 것까지, 일반은 운반만 해요. | With full packing, the crew both packs and unpacks.',
   )
   .card();
 

@@ -164,7 +164,7 @@ export default category(
         warranty,
       },
       questions: [
-        many('where', '위치 | Where', '어디에 앉나요? | Where do they perch?', {
+        many('where', '위치 | Where', '비둘기가 주로 어디에 앉나요? | Where do they perch?', {
           outdoorUnit: '실외기 주변 | Outdoor unit',
           balcony: '베란다 난간 | Balcony',
           roof: '지붕·태양광 | Roof or solar panels',
@@ -202,7 +202,7 @@ export default category(
         vat,
       },
       questions: [
-        one('reason', '이유 | Reason', '왜 소독하시나요? | Why is it needed?', {
+        one('reason', '이유 | Reason', '어떤 이유로 소독하시나요? | Why is it needed?', {
           prevention: '예방 소독 | Prevention',
           infection: '감염자 발생 | After an infection',
           moveIn: '입주 전 소독 | Before moving in',

@@ -115,11 +115,11 @@ export const dropoffAccess = one(
 export const carrying = one(
   'carrying',
   '운반 도움 | Carrying',
-  '짐은 누가 나를까요? | Who does the carrying?',
+  '기사님께 어디까지 맡길까요? | Who does the carrying?',
   {
     self: '운전만 | Driving only',
-    together: '기사님과 함께 운반 | Driver and I carry',
-    crew: '운반까지 모두 맡김 | Crew carries all',
+    together: '함께 나르기 | Driver and I carry',
+    crew: '나르기까지 모두 | Crew carries all',
   },
 );
 
@@ -177,7 +177,7 @@ export const frequency = one(
 export const buildingAge = one(
   'buildingAge',
   '연식 | Building age',
-  '지은 지 얼마나 됐나요? | How old is the building?',
+  '건물은 지은 지 얼마나 됐나요? | How old is the building?',
   {
     under10: '10년 미만 | Under 10 years',
     under20: '10~20년 | 10–20 years',
@@ -237,7 +237,7 @@ export const perWeek = number(
   'perWeek',
   '주당 횟수 | Per week',
   '일주일에 몇 번 할까요? | How many lessons a week?',
-  '회/주 | a week',
+  '회 | a week',
   [1, 7],
 );
 

@@ -105,7 +105,7 @@ export default category(
           floor: '바닥 배수구 | Floor drain',
           main: '건물 하수관 | Main drain',
         }).card(),
-        one('severity', '상태 | State', '물은 어떻게 내려가나요? | How does it drain?', {
+        one('severity', '상태 | State', '어떤 증상인가요? | How does it drain?', {
           slow: '천천히 내려감 | Drains slowly',
           stopped: '완전히 막힘 | Fully blocked',
           backflow: '역류 | Backing up',
@@ -174,7 +174,7 @@ export default category(
         }).help(
           '타는 냄새가 나면 차단기를 내리고, 연기가 보이면 119에 연락하세요. | If it smells of burning, switch off at the breaker. If you see smoke, call 119.',
         ),
-        one('extent', '범위 | Extent', '어디까지 그런가요? | How much is affected?', {
+        one('extent', '범위 | Extent', '문제가 있는 곳은 어디까지인가요? | How much is affected?', {
           spot: '한두 곳 | One or two points',
           room: '방 하나 | One room',
           whole: '전체 | Everything',
@@ -202,7 +202,7 @@ export default category(
         yesNo(
           'reachable',
           '실외기 접근 | Outdoor unit in reach',
-          '실외기에 쉽게 다가갈 수 있나요? | Is the outdoor unit easy to reach?',
+          '실외기가 손 닿는 곳에 있나요? | Is the outdoor unit easy to reach?',
         ),
         errorCode.when('symptoms', 'error'),
         model,

@@ -5,7 +5,7 @@ import { ageGroup, availability, experience, hasDeadline, perWeek } from './ques
 const fluency = one(
   'level',
   '실력 | Level',
-  '지금은 어느 정도 하세요? | How well do you speak it now?',
+  '지금 실력은 어느 정도인가요? | How well do you speak it now?',
   {
     first: '처음 배움 | Complete beginner',
     words: '단어로 말함 | A few words',

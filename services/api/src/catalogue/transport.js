@@ -101,7 +101,7 @@ export default category(
         one('loading', '상하차 | Loading', '어떻게 싣고 내리나요? | How is it loaded?', {
           forklift: '지게차 | Forklift',
           crane: '크레인 | Crane',
-          ourHands: '우리 쪽에서 손으로 | By hand, by us',
+          ourHands: '직접 손으로 | By hand, by us',
           driver: '기사님 도움 필요 | The driver must help',
         }),
         frequency,

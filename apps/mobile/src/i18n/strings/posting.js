@@ -123,6 +123,8 @@ export default {
     },
     questions: {
       title: ['견적에 필요한 것만 여쭤볼게요', 'A few details for an exact quote'],
+      fewer: ['하나 줄이기', 'One fewer'],
+      more: ['하나 늘리기', 'One more'],
       many: ['여러 개 고를 수 있어요.', 'Choose all that apply.'],
     },
     description: {

@@ -15,5 +15,5 @@ export default StyleSheet.create({
   help: { marginTop: -space.xs, marginBottom: space.xs },
   part: { paddingTop: space.sm },
   summary: { gap: 0 },
-  edit: { marginRight: -space.md },
+  atEdge: { marginRight: -space.md },
 });

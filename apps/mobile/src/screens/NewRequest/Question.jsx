@@ -1,7 +1,17 @@
-import { LIMITS, textLength, toggleChoice } from '@ilson/domain';
+import { LIMITS, readNumber, textLength, toggleChoice } from '@ilson/domain';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Chip, ChoiceCard, Field, Row, Stack, Text, TextField } from '../../components';
+import {
+  Card,
+  Chip,
+  ChoiceCard,
+  Field,
+  IconButton,
+  Row,
+  Stack,
+  Text,
+  TextField,
+} from '../../components';
 import RegionSelect from '../../components/RegionSelect/RegionSelect';
 import { useFormat } from '../../hooks/useFormat';
 import { layout } from '../../theme';
@@ -11,6 +21,8 @@ import styles from './NewRequestScreen.styles';
 const LONGEST_CHIP = 10;
 // A count with no more values than this is one tap, with no keyboard.
 const MOST_NUMBER_CHIPS = 11;
+// Up to here a count is usually small, and quicker to step to than to type.
+const LARGEST_STEPPED = 50;
 
 const offered = (field) => field.options.filter((option) => !option.retired);
 
@@ -61,11 +73,34 @@ function Multi({ field, label, value, onChange }) {
             label={format.label(option.label)}
             selected={selected}
             onPress={() => onChange(toggleChoice(field, chosen, option.value))}
-            {...(asChips && { icon: selected ? 'checkmark' : 'add' })}
+            {...(asChips && { icon: selected ? 'checkbox' : 'square-outline' })}
           />
         );
       })}
     </Group>
+  );
+}
+
+function Stepper({ field: { min, max, unit }, value, onChange }) {
+  const { t } = useTranslation();
+  const count = readNumber(String(value ?? ''), unit.ko).value;
+  const stepBy = (step) =>
+    onChange(count === undefined ? min : Math.min(max, Math.max(min, Math.round(count) + step)));
+  return (
+    <Row gap="xs" style={styles.atEdge}>
+      <IconButton
+        icon="remove-circle-outline"
+        color="primary"
+        label={t('newRequest.questions.fewer')}
+        onPress={() => stepBy(-1)}
+      />
+      <IconButton
+        icon="add-circle-outline"
+        color="primary"
+        label={t('newRequest.questions.more')}
+        onPress={() => stepBy(1)}
+      />
+    </Row>
   );
 }
 
@@ -87,6 +122,7 @@ function Quantity(props) {
       onChangeText={onChange}
       placeholder={`${format.number(min)} ~ ${format.number(max)}`}
       suffix={format.label(field.unit)}
+      trailing={!decimal && max <= LARGEST_STEPPED && <Stepper {...props} />}
     />
   );
 }

@@ -58,7 +58,7 @@ function Part({ form, step, summary, children }) {
           label={t('common.edit')}
           aria-label={t('newRequest.review.edit', { part })}
           onPress={() => form.revise(step, { isStopped: Boolean(error) })}
-          style={styles.edit}
+          style={styles.atEdge}
         />
       </Row>
       {children}
