@@ -75,7 +75,7 @@ test('check 10: cancelling', async ({ server, open }) => {
   await customer.postRequest();
   await pro.patch('/me', { lastMode: 'pro' });
   const feed = await open(pro, '/app/feed');
-  await expect(feed.getByText('입주·이사 청소').first()).toBeVisible();
+  await expect(feed.getByRole('button', { name: /마포구/ })).toBeVisible();
 
   const page = await open(customer, '/app/requests');
   await button(page, '요청 취소하기').click();
@@ -86,8 +86,8 @@ test('check 10: cancelling', async ({ server, open }) => {
 
   expect(await pro.feedIds()).toEqual([]);
   await feed.reload();
-  await expect(tab(feed, '새 요청')).toBeVisible();
-  await expect(feed.getByText('서울 마포구')).toBeHidden();
+  await expect(feed.getByText(/요청이 없어요/)).toBeVisible();
+  await expect(feed.getByRole('button', { name: /마포구/ })).toBeHidden();
 });
 
 test('search finds a service from everyday words, however they are typed', async ({

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { colors, space, type } from '../../theme';
 import textField from '../TextField/TextField.styles';
 
@@ -13,7 +13,7 @@ export default StyleSheet.create({
     position: 'absolute',
     width: '100%',
     height: '100%',
-    opacity: 0.01,
+    opacity: Platform.OS === 'android' ? 0.01 : 0,
     fontFamily,
     fontSize,
   },

@@ -21,6 +21,7 @@ import { useListedRequest, useRequest } from '../../hooks/useRequest';
 import { useRequestDraft } from '../../hooks/useRequestDraft';
 import RequestForm from './RequestForm';
 import StepTitle from './StepTitle';
+import { useIsArmed } from './useIsArmed';
 
 function Frame({ children }) {
   const { t } = useTranslation();
@@ -31,6 +32,7 @@ function Frame({ children }) {
 function StartOver({ makeDraft, onDone }) {
   const { t } = useTranslation();
   const { draft, store } = useRequestDraft();
+  const isArmed = useIsArmed();
 
   function start() {
     store.replace(makeDraft());
@@ -50,7 +52,7 @@ function StartOver({ makeDraft, onDone }) {
       <DraftCard draft={draft} />
       <Stack gap="sm">
         <Button label={t('draft.resume')} onPress={() => onDone({ isResumed: true })} />
-        <Button variant="outline" label={t('draft.replace')} onPress={start} />
+        <Button variant="outline" label={t('draft.replace')} disabled={!isArmed} onPress={start} />
       </Stack>
     </Body>
   );

@@ -1,21 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, SendButton } from '../../components';
-
-// Post lies where Next just was, and a double tap on Next must not skip the review.
-const DOUBLE_TAP_MS = 350;
+import { useIsArmed } from './useIsArmed';
 
 export default function PostActions({ form, isWaiting }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [isArmed, setIsArmed] = useState(false);
+  const isArmed = useIsArmed();
   const { refusal } = form;
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsArmed(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   if (refusal?.code === 'already_posted') {
     return (

@@ -8,7 +8,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { usePermissionHelp } from '../../hooks/usePermissionHelp';
 import StepTitle from './StepTitle';
 
-function PlacePicker({ form }) {
+function PlacePicker({ form, errorRef }) {
   const { t } = useTranslation();
   const format = useFormat();
   const explain = usePermissionHelp();
@@ -39,7 +39,12 @@ function PlacePicker({ form }) {
   }
 
   return (
-    <Field error={error} hint={locationNews && t(`newRequest.region.${locationNews}`)}>
+    <Field
+      ref={error ? errorRef : undefined}
+      collapsable={false}
+      error={error}
+      hint={locationNews && t(`newRequest.region.${locationNews}`)}
+    >
       <Row wrap>
         {isLeafRegion(lastRegion) && (
           <Chip
@@ -63,7 +68,7 @@ function PlacePicker({ form }) {
   );
 }
 
-export default function RegionStep({ form }) {
+export default function RegionStep({ form, errorRef }) {
   const { t } = useTranslation();
   const { draft, subcategory } = form;
   const isOnline = draft.regionCode === ONLINE;
@@ -75,7 +80,7 @@ export default function RegionStep({ form }) {
           title={t(`newRequest.region.${subcategory.place}`)}
           hint={t('newRequest.region.hint')}
         />
-        <PlacePicker form={form} />
+        <PlacePicker {...{ form, errorRef }} />
       </>
     );
   }
@@ -98,7 +103,7 @@ export default function RegionStep({ form }) {
           onPress={() => isOnline && form.set({ regionCode: null })}
         />
       </Stack>
-      {!isOnline && <PlacePicker form={form} />}
+      {!isOnline && <PlacePicker {...{ form, errorRef }} />}
     </>
   );
 }
