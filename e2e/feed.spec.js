@@ -173,7 +173,9 @@ test('a first pro profile leads to the feed, and a change shows there at once', 
   await customer.postRequest(described('마포'));
   await customer.postRequest({ ...described('분당'), regionCode: BUNDANG });
   const newcomer = await server.customer('새내기');
-  const page = await open(newcomer, '/app/pro-profile');
+  const page = await open(newcomer);
+  await tab(page, '설정').click();
+  await button(page, '전문가로 활동하기').click();
   const tick = (name) => page.getByRole('checkbox', { name }).click();
   const closeSheet = () => page.getByRole('button', { name: /선택 완료/ }).click();
 

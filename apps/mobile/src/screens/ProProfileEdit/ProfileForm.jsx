@@ -11,6 +11,9 @@ import ServicesField from './ServicesField';
 
 const schema = proProfileInput.extend({ photoKey: token.nullable() });
 
+// Fresh tabs open on the home of the mode that the first save has just entered.
+const openFeed = (navigation) => navigation.reset({ routes: [{ name: 'Tabs' }] });
+
 /** `profile` is null the first time. */
 export default function ProfileForm({ profile }) {
   const { t } = useTranslation();
@@ -28,6 +31,7 @@ export default function ProfileForm({ profile }) {
       intro: profile?.intro ?? '',
     },
     onSubmit: save,
+    leave: profile ? undefined : openFeed,
     doneMessage: t('proProfileEdit.saved'),
   });
 
