@@ -1,0 +1,115 @@
+// Compares what each user sees with what the model says that they should.
+import assert from 'node:assert/strict';
+import { acceptCount, feedOf, isThreadClosed, matches, quoteOf } from './rules.js';
+
+const REQUEST_TABS = {
+  active: ['open', 'in_progress'],
+  completed: ['completed'],
+  cancelled: ['cancelled', 'expired'],
+};
+
+const nameOf = (world, id) => world.requests.find((request) => request.id === id)?.name ?? id;
+
+const sidesOf = (world, user) =>
+  world.requests.flatMap((request) =>
+    request.quotes
+      .filter(({ pro }) => user === pro || user === request.customer)
+      .map((quote) => ({ request, quote, side: user === quote.pro ? 'pro' : 'customer' })),
+  );
+
+export async function checkFeed(world, pro, filter, limit) {
+  const cards = await pro.api.getAll(`/feed?${new URLSearchParams(filter)}`, limit);
+  assert.deepEqual(
+    cards.map((card) => [nameOf(world, card.id), card.acceptCount]),
+    feedOf(world, pro, filter).map((request) => [request.name, acceptCount(request)]),
+  );
+}
+
+export async function checkRequestTab(world, user, tab) {
+  const { items, counts } = await user.api.get(`/requests?tab=${tab}&limit=100`);
+  const own = (statuses) =>
+    world.requests.filter(({ customer, status }) => customer === user && statuses.includes(status));
+  const iso = (ms) => ms && new Date(ms).toISOString();
+  assert.deepEqual(
+    items.map((card) => [nameOf(world, card.id), card.status, card.acceptCount, card.closedAt]),
+    own(REQUEST_TABS[tab])
+      .map((request) => [request.name, request.status, acceptCount(request), iso(request.closedAt)])
+      .reverse(),
+  );
+  for (const [name, statuses] of Object.entries({ ...REQUEST_TABS, open: ['open'] })) {
+    assert.equal(counts[name], own(statuses).length, `the count of ${name} requests`);
+  }
+}
+
+function whyUnreadable(user, request) {
+  if (user === request.customer || quoteOf(user, request)) return undefined;
+  if (!matches(user, request)) return 'not_found';
+  if (request.status !== 'open') return `request_${request.status}`;
+  if (request.hidden) return 'request_hidden';
+  return request.customer.status === 'suspended' ? 'customer_unavailable' : undefined;
+}
+
+export async function checkDetail(user, request) {
+  const { body } = await user.api.call('GET', `/requests/${request.id}`);
+  assert.equal(body.error, whyUnreadable(user, request));
+  if (body.error) return;
+  const hired = request.quotes.find(({ status }) => status === 'hired');
+  assert.deepEqual(
+    [body.status, body.acceptCount, body.hidden, body.hiredProId],
+    [request.status, acceptCount(request), request.hidden, hired?.pro.api.id ?? null],
+  );
+  assert.deepEqual(
+    body.acceptances.map(({ id, status, priceKrw, revision }) => [id, status, priceKrw, revision]),
+    request.quotes
+      .filter(({ pro }) => user === pro || user === request.customer)
+      .map(({ id, status, price, revision }) => [id, status, price, revision]),
+  );
+}
+
+export async function checkThreads(world, user) {
+  const threads = await user.api.getAll('/threads', 100);
+  const seen = threads.map(({ id, acceptance, closed, unreadCount }) => [
+    id,
+    [acceptance.status, closed, unreadCount],
+  ]);
+  const expected = sidesOf(world, user).map(({ request, quote, side }) => [
+    quote.threadId,
+    [quote.status, isThreadClosed(world, request, quote), quote.unread[side]],
+  ]);
+  assert.deepEqual(new Map(seen), new Map(expected));
+
+  // A thread's history is fetched only when the server or the model has added to it.
+  for (const { id, lastSeq } of threads) {
+    const { quote } = sidesOf(world, user).find((part) => part.quote.threadId === id);
+    const state = `${lastSeq} ${quote.events.length}`;
+    if (quote.checkedAt === state) continue;
+    quote.checkedAt = state;
+    const messages = await user.api.messages(id);
+    assert.deepEqual(messages.map(({ event }) => event).filter(Boolean), quote.events);
+  }
+}
+
+/** Requests that expire together may be recorded in any order, so order is not compared. */
+export async function checkNotifications(world, user) {
+  const rows = (await user.api.getAll('/notifications', 100))
+    .filter(({ type }) => type !== 'verification_approved')
+    .map(({ type, subjectId }) => `${type} ${nameOf(world, subjectId)}`);
+  assert.deepEqual(rows.sort(), user.notifications.toSorted());
+}
+
+/** Within a tab, what has ended badly comes last. */
+export async function checkJobs(world, pro, tab) {
+  const placeOf = ({ request, quote }) => {
+    if (quote.status !== 'hired') return ['accepted', quote.status !== 'active'];
+    const isCancelled = request.status === 'cancelled';
+    return [isCancelled ? 'in_progress' : request.status, isCancelled];
+  };
+  const inTab = sidesOf(world, pro)
+    .filter((part) => part.side === 'pro' && placeOf(part)[0] === tab)
+    .sort((a, b) => placeOf(a)[1] - placeOf(b)[1] || b.quote.number - a.quote.number);
+  const jobs = await pro.api.getAll(`/jobs?tab=${tab}`, 4);
+  assert.deepEqual(
+    jobs.map(({ requestId }) => nameOf(world, requestId)),
+    inTab.map(({ request }) => request.name),
+  );
+}
