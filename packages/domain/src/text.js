@@ -2,6 +2,9 @@
 // eslint-disable-next-line no-control-regex
 const INVISIBLE = /[\0-\x08\x0b-\x1f\x7f\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 const LONE_SURROGATE = /[\ud800-\udfff]/gu;
+// Normalising sorts a run of combining marks in quadratic time. No language stacks more than 30,
+// Unicode's limit for stream-safe text. The two half-width kana marks combine under NFKC.
+const STACKED_MARKS = /([\p{M}\uff9e\uff9f]{30})[\p{M}\uff9e\uff9f]+/gu;
 
 /** The form in which users' text is counted, stored and compared. */
 export function cleanText(text) {
@@ -9,6 +12,7 @@ export function cleanText(text) {
     .replace(/\r\n?/g, '\n')
     .replace(LONE_SURROGATE, '\ufffd')
     .replace(INVISIBLE, '')
+    .replace(STACKED_MARKS, '$1')
     .normalize('NFC')
     .trim();
 }
