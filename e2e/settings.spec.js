@@ -29,7 +29,7 @@ test('name, photo, alerts and mode are saved', async ({ server, open }) => {
   await pickPhotos(button(page, /^프로필 사진/));
   await expect(button(page, /^프로필 사진.*바꾸기/)).toBeEnabled();
   await button(page, '저장').click();
-  await expect(button(page, '박새롬, 내 정보 수정')).toBeVisible();
+  await expect(button(page, /^박새롬 010.*내 정보 수정/)).toBeVisible();
 
   const messages = page.getByRole('switch', { name: '채팅 메시지' });
   await messages.click();

@@ -182,3 +182,22 @@ test('the language is chosen before sign-in or in Settings, and is remembered', 
   await button(page, /^Language/).click();
   await expect(heading(page, '설정')).toBeVisible();
 });
+
+test('one tap on a sample account signs in, and registers the device', async ({ server, open }) => {
+  const { phone } = await server.customer('김서연');
+  const page = await open(null);
+  await expect(textbox(page, '휴대폰 번호')).toBeVisible();
+  await expect(shown(page, '데모')).toBeHidden();
+
+  const about = { ko: '샘플 고객', en: 'A sample customer' };
+  const demoAccounts = [{ phone, displayName: '김서연', role: 'customer', about }];
+  await page.route('**/health', (route) => route.fulfill({ json: { status: 'ok', demoAccounts } }));
+  await page.reload();
+  await expect(shown(page, '시크릿 창')).toBeVisible();
+
+  const registration = page.waitForResponse('**/devices');
+  await button(page, /김서연/).click();
+  await expect(tab(page, '홈')).toBeVisible();
+  await expect(shown(page, '데모')).toBeVisible();
+  expect((await registration).ok()).toBe(true);
+});

@@ -7,7 +7,7 @@ export default {
   },
   account: {
     title: ['내 정보', 'My details'],
-    edit: ['{{name}}, 내 정보 수정', '{{name}}, edit my details'],
+    edit: ['{{name}} {{phone}}, 내 정보 수정', '{{name}} {{phone}}, edit my details'],
     photo: ['프로필 사진', 'Profile photo'],
     name: ['이름', 'Name'],
     nameHint: [

@@ -25,7 +25,7 @@ export default function Identity() {
   return (
     <Card>
       <Touchable
-        aria-label={t('account.edit', { name: me.displayName })}
+        aria-label={t('account.edit', { name: me.displayName, phone: formatPhone(me.phone) })}
         onPress={() => navigation.navigate('AccountEdit')}
       >
         <Row gap="md">
