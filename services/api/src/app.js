@@ -7,6 +7,7 @@ import { openDatabase } from './database/index.js';
 import { createPhotoStore } from './gateways/photoStore.js';
 import { createSmsSender } from './gateways/smsSender.js';
 import { api } from './routers/api.js';
+import { hurryClosing } from './routers/drain.js';
 import { replyWithRefusal } from './routers/errors.js';
 import { MAX_BODY_BYTES, readInput } from './routers/input.js';
 import { localOnly } from './routers/localOnly.js';
@@ -107,8 +108,9 @@ export async function buildApp({
 
   // The HTTP server waits for open sockets, so they end first.
   app.addHook('preClose', async () => socket.hangUp());
+  hurryClosing(app);
   app.addHook('onClose', async () => {
-    await stopHousekeeping();
+    await Promise.all([stopHousekeeping(), socket.finished()]);
     await database.close();
     await socket.leaveCluster();
   });

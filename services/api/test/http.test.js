@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { test } from 'node:test';
-import { REGIONS } from '@ilson/domain';
+import { HOUR_MS, REGIONS } from '@ilson/domain';
 import { categories } from '../src/catalogue/index.js';
-import { requestBody } from './cast.js';
+import { newPhone, requestBody } from './cast.js';
 import { assertHas, assertRefused } from './client.js';
 import { createStorage, DATABASES, describeApi, startServer } from './harness.js';
 
@@ -135,3 +137,22 @@ test(
     assert.equal(await socket.closed, 'io server disconnect');
   },
 );
+
+test('closing answers the calls under way, and waits for no connection beyond that', async () => {
+  let closing;
+  const smsSender = {
+    isLocal: true,
+    async send() {
+      closing = server.stop();
+      await once(silent, 'close');
+    },
+  };
+  const server = await startServer({ gateways: { smsSender } });
+  const silent = connect(new URL(server.url).port, '127.0.0.1');
+  await once(server.app.server, 'connection');
+  // Left as it is, this would hold the answered connection open for an hour.
+  server.app.server.keepAliveTimeout = HOUR_MS;
+  const { localCode } = await server.anonymous.post('/auth/sms/request', { phone: newPhone() });
+  assert.equal(localCode, true);
+  await closing;
+});

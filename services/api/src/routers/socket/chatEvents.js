@@ -4,7 +4,7 @@ import { checkInput } from '../input.js';
 import { createEventLimit } from '../rates.js';
 
 /** @returns `(socket)`, which starts answering that socket's events */
-export function createChatEvents(app, clock) {
+export function createChatEvents(app, { clock, track }) {
   const { chat } = app.services;
   const EVENTS = {
     'message.send': {
@@ -48,7 +48,9 @@ export function createChatEvents(app, clock) {
       socket.on(name, async (...parts) => {
         const acknowledge = typeof parts.at(-1) === 'function' ? parts.pop() : null;
         const [payload] = parts;
-        const reply = await answer(event, payload).catch((error) => refuse(socket, payload, error));
+        const reply = await track(answer(event, payload)).catch((error) =>
+          refuse(socket, payload, error),
+        );
         acknowledge?.(reply ?? {});
       });
     }

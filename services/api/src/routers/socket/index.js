@@ -1,4 +1,5 @@
 import { Server } from 'socket.io';
+import { createUnfinishedWork } from '../drain.js';
 import { toRefusal } from '../errors.js';
 import { isLocalRequest } from '../localOnly.js';
 import { bearerToken } from '../security.js';
@@ -22,10 +23,12 @@ function dropWhenStalled(connection) {
 /**
  * Serves the socket on the app's HTTP server.
  * @param joinCluster when several processes share a database, what passes events between them
- * @returns `{dropExpired, hangUp, leaveCluster}`
+ * @returns `{dropExpired, hangUp, finished, leaveCluster}`
  */
 export async function serveSocket(app, { settings, clock, joinCluster }) {
   const { auth, pros, events } = app.services;
+  const { track, finished } = createUnfinishedWork();
+  let isClosing = false;
   const io = new Server(app.server, {
     transports: ['websocket'],
     serveClient: false,
@@ -34,7 +37,7 @@ export async function serveSocket(app, { settings, clock, joinCluster }) {
       done('local_only', !settings.localOnly || isLocalRequest(headers)),
   });
   const deliver = createDelivery(io);
-  const answerChatEvents = createChatEvents(app, clock);
+  const answerChatEvents = createChatEvents(app, { clock, track });
   const cutAll = () => Object.values(io.engine.clients).forEach(cut);
   const cluster = await joinCluster?.(io, { onEvents: deliver, onGap: cutAll, log: app.log });
 
@@ -56,7 +59,7 @@ export async function serveSocket(app, { settings, clock, joinCluster }) {
   }
 
   io.use((socket, next) =>
-    identify(socket).then(
+    track(identify(socket)).then(
       (channels) => {
         socket.data.channels = channels;
         next();
@@ -65,13 +68,13 @@ export async function serveSocket(app, { settings, clock, joinCluster }) {
     ),
   );
 
-  io.engine.on('connection', dropWhenStalled);
+  io.engine.on('connection', (connection) => (isClosing ? cut : dropWhenStalled)(connection));
 
   io.on('connection', (socket) => {
     seat(socket, socket.data.channels);
     delete socket.data.channels;
     answerChatEvents(socket);
-    checkAgain(socket);
+    track(checkAgain(socket));
   });
 
   events.on('committed', (committed) => {
@@ -86,11 +89,14 @@ export async function serveSocket(app, { settings, clock, joinCluster }) {
       }
     },
 
-    /** Ends the connections. Events of requests that are still finishing reach other processes. */
     hangUp() {
+      isClosing = true;
       cutAll();
       io.engine.close();
     },
+
+    /** Resolves once what the sockets had asked for is done. */
+    finished,
 
     leaveCluster: () => cluster?.leave(),
   };
