@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { DAY_MS } from '@ilson/domain';
+import { categories } from '../src/catalogue/index.js';
+import { sampleAnswers } from './cast.js';
 import { assertHas, assertRefused } from './client.js';
 import { describeApi } from './harness.js';
 
@@ -80,6 +83,31 @@ describeApi('reports', (server) => {
     await server.moderate('request', request.id, 'dismiss');
     assert.ok((await late.feedIds()).includes(request.id));
     await customer.hire(quote);
+  });
+
+  test('a request’s report shows the typed answers too', async () => {
+    const isTyped = (field) => field.type === 'text' && !field.showIf && !field.retired;
+    const subcategory = categories.find(({ conditionSchema }) => conditionSchema.some(isTyped));
+    const { key } = subcategory.conditionSchema.find(isTyped);
+    const conditions = { ...sampleAnswers(subcategory), [key]: '심한 말' };
+    const customer = await server.customer();
+    const { id } = await customer.postRequest({ subcategoryId: subcategory.id, conditions });
+    await reportBy(1, 'request', id);
+    assert.match((await casesOn(id))[0].snapshot.text, /심한 말/);
+  });
+
+  test('a reported profile photo is kept, even if it is replaced at that instant', async () => {
+    const [reporter, operator] = [await server.customer(), await server.operator()];
+    const keys = [];
+    for (let round = 0; round < 10; round++) {
+      const user = await server.customer();
+      await user.patch('/me', { photoKey: await user.upload() });
+      await Promise.all([reporter.report('user', user.id), user.patch('/me', { photoKey: null })]);
+      keys.push((await casesOn(user.id))[0].snapshot.imageKey);
+    }
+    server.clock.advance(7 * DAY_MS);
+    await server.services.housekeeping.run();
+    for (const key of keys.filter(Boolean)) assert.equal(await operator.canSee(key), true);
   });
 
   test('what an operator hid stays hidden when a later report is dismissed', async () => {

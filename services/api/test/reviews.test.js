@@ -69,6 +69,16 @@ describeApi('reviews', (server) => {
     assert.deepEqual(await ratingOf(pro), [4.3, 4]);
   });
 
+  test('an operator does not judge a review of their own work', async () => {
+    const { customer, pro, request } = await server.deal('completed');
+    const { id } = await pro.report('review', (await review(customer, request, 1)).id);
+    await server.services.auth.setOperator(pro.phone, true);
+    for (const action of ['hide', 'suspend']) {
+      await assertRefused(pro.post(`/operator/reports/${id}/resolve`, { action }), 'own_case');
+    }
+    assert.deepEqual([await ratingOf(pro), (await customer.get('/me')).status], [[1, 1], 'active']);
+  });
+
   test('a report keeps the text that it was about', async () => {
     const { customer, pro, request } = await server.deal('completed');
     const { id } = await review(customer, request, 1, '처음에 쓴 심한 말입니다.');

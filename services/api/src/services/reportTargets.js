@@ -1,11 +1,13 @@
 // What can be reported. Each kind locks its target and resolves to
-// `{authorId, hidden, text, imageKey, setHidden?}`. A user has no `setHidden`.
+// `{authorId, hidden, text, imageKey, setHidden?, aboutId?}`. A user has no `setHidden`, and only a
+// review is about someone other than its author.
+import { categoryById } from '../catalogue/index.js';
 import { findHiddenQuoteMessage, findMessage, updateMessage } from '../models/messages.js';
 import { findProfile } from '../models/pros.js';
 import { findQuoteOfPro, updateQuote } from '../models/quotes.js';
 import { lockReview } from '../models/reviews.js';
 import { findMembers, lockThread, updateThread } from '../models/threads.js';
-import { findUser } from '../models/users.js';
+import { lockUser } from '../models/users.js';
 import { messageView } from '../views/chat.js';
 import { countUnread, membersOf } from './conversation.js';
 import { changeRequest } from './listings.js';
@@ -14,6 +16,12 @@ import { changeReview } from './reviews.js';
 import { found } from './transactions.js';
 
 const joinLines = (...lines) => lines.filter(Boolean).join('\n') || null;
+
+const typedAnswersOf = ({ subcategoryId, conditions }) =>
+  categoryById
+    .get(subcategoryId)
+    .conditionSchema.filter(({ type }) => type === 'text')
+    .map(({ key }) => conditions[key]);
 
 /** A quote's note is hidden for as long as any message that carries one is. */
 async function updateNoteHidden(tx, thread) {
@@ -42,9 +50,10 @@ async function setMessageHidden(tx, { id, threadId }, hidden) {
 }
 
 export const LOCK_TARGET = {
-  // Nothing follows from the count of reports on a user, so there is nothing to lock.
+  // The lock keeps their photo from being discarded as the report takes hold of it. Two users who
+  // report each other at the same instant deadlock, and one transaction runs again.
   async user(tx, id) {
-    const user = found(await findUser(tx, { id }));
+    const user = found(await lockUser(tx, { id }));
     const profile = await findProfile(tx, { userId: id });
     const text = joinLines(user.displayName, profile?.businessName, profile?.intro);
     return { authorId: id, hidden: false, text, imageKey: user.photoKey };
@@ -56,7 +65,7 @@ export const LOCK_TARGET = {
     return {
       authorId: customerId,
       hidden,
-      text: description,
+      text: joinLines(description, ...typedAnswersOf(deal.request)),
       imageKey: photoKeys[0] ?? null,
       setHidden: (isHidden) => changeRequest(tx, deal, { hidden: isHidden }),
     };
@@ -80,6 +89,7 @@ export const LOCK_TARGET = {
     const review = found(await lockReview(tx, { id }));
     return {
       authorId: review.customerId,
+      aboutId: review.proId,
       hidden: review.hidden,
       text: review.text,
       imageKey: null,

@@ -92,6 +92,7 @@ export function createReportService({ database, act, transact }) {
           await changeStatus(tx, author, { status: 'suspended' });
         }
         const target = await LOCK_TARGET[targetType](tx, targetId);
+        refuseOwnCase(operator, target.aboutId);
         const status = action === 'dismiss' ? 'dismissed' : 'actioned';
         await settleReportsOn(tx, { targetId, status });
         await hideOrRestore(tx, target, targetId);
