@@ -41,6 +41,7 @@ export function createConnection(socket, { onSignedOut, ackTimeoutMs = 10_000 })
   return {
     open,
     close,
+    isOpen: () => isOpen,
     isConnected: () => socket.connected,
 
     /** Returns the function that stops listening. */

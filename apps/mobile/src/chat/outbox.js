@@ -44,6 +44,7 @@ export function createOutbox({ userId, connection, storage, photos, newId, onDel
   }
 
   async function upload(entry) {
+    if (!connection.isOpen()) throw new Refusal('unreachable');
     const uri = await photos.uriOf(entry.photoId);
     if (!uri) throw new Refusal('photo_not_found');
     const { key } = await photos.upload(uri);

@@ -9,6 +9,13 @@ const GATHER_MS = 50;
 // The feed never moves under a finger, chat catches up by itself, and the rest hardly changes.
 const LEFT_ALONE = [keys.feed(), keys.messages(), keys.catalogue(), keys.health()].flat();
 
+const CHANGES_STANDING = [
+  'verification_approved',
+  'verification_rejected',
+  'review_received',
+  'completed',
+];
+
 const isFirstLoad = ({ state }) => state.fetchStatus === 'fetching' && state.data === undefined;
 
 const isModeSwitch = ({ options }) => options.scope?.id === 'mode';
@@ -59,10 +66,19 @@ export function followEvents({ connection, queryClient, userId }) {
     }
   }
 
+  const ownStanding = [
+    keys.myVerification(),
+    keys.myProProfile(),
+    keys.pro(userId),
+    keys.proReviews(userId),
+    keys.feedHead(),
+  ];
+
   const handlers = {
     connect: refreshAll,
     'request.changed': ({ requestId }) => refresh(...keysTouchedByRequest(requestId)),
-    'account.changed': refreshAll,
+    'account.changed': () =>
+      refresh(keys.me(), keys.badges(), keys.notifications(), ...ownStanding),
     'thread.closed': ({ threadId }) => refresh(keys.thread(threadId), keys.threads()),
 
     'message.new'(message) {
@@ -82,11 +98,8 @@ export function followEvents({ connection, queryClient, userId }) {
 
     'notification.new'({ type, subjectId }) {
       refresh(keys.notifications(), keys.badges());
-      if (type.startsWith('verification_')) refresh(keys.myVerification());
       if (type === 'review_received') refresh(...keysTouchedByRequest(subjectId));
-      if (type.startsWith('verification_') || type === 'review_received' || type === 'completed') {
-        refresh(keys.myProProfile(), keys.pro(userId), keys.proReviews(userId));
-      }
+      if (CHANGES_STANDING.includes(type)) refresh(...ownStanding);
     },
   };
   const stops = Object.entries(handlers).map(([event, handler]) => connection.on(event, handler));

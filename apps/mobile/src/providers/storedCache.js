@@ -3,7 +3,7 @@ import { signedInStorage } from '../auth/signedInStorage';
 import { STORED_KINDS } from '../hooks/keys';
 
 // Android reads at most 2 MB per stored value, and a Korean character takes three bytes.
-export const MAX_CHARACTERS = 650_000;
+const MAX_CHARACTERS = 650_000;
 
 const MAX_PAGES = 5;
 

@@ -208,7 +208,8 @@ test('a queued photo goes up again if the server has cleared its upload away', a
   phone.connection.close();
   await phone.outbox.sendPhoto(threadId, await makeJpeg());
   await becomes(phone.statuses, ['waiting']);
-  const [{ imageKey: firstKey }] = phone.outbox.get();
+  const firstKey = await customer.upload();
+  phone.stored.set('outbox', JSON.stringify([{ ...phone.outbox.get()[0], imageKey: firstKey }]));
   server.clock.advance(8 * DAY_MS);
   await server.services.housekeeping.run();
 

@@ -50,16 +50,16 @@ export default function LiveAlerts() {
   useServerEvent('message.read', ({ threadId, userId }) => userId === me.id && withdraw(threadId));
 
   useServerEvent('notification.new', (notification) => {
-    const { type, subjectId, mode, params } = notification;
+    const { type, subjectId, mode, params, createdAt } = notification;
     const route = navigation.getCurrentRoute();
     const message = type === 'message' && latestMessages.current.get(subjectId);
     const words = message
       ? { title: params.actorName, body: preview(message, mode) }
       : describe(notification);
-    // An open room has just shown the same news as a system message.
+    // An open room may have shown the same news, as a system message of the same instant.
     const inRoom = route.name === 'ChatRoom' && latestMessages.current.get(route.params.threadId);
-    const isOnScreen = shows(route, notification) || inRoom?.event === type;
-    if (inRoom?.event === type) latestMessages.current.delete(inRoom.threadId);
+    const isOnScreen =
+      shows(route, notification) || (inRoom?.event === type && inRoom.sentAt === createdAt);
     announce(NOTIFICATIONS[type]?.alert ?? 'other', isOnScreen, {
       ...words,
       link: linkOf(notification),

@@ -1,0 +1,41 @@
+import { rowsOf } from './rows';
+
+const said = (seq, senderId, time) => ({
+  id: `m${seq}`,
+  clientId: `c${seq}`,
+  seq,
+  senderId,
+  type: 'text',
+  sentAt: `2030-03-04T${time}Z`,
+});
+
+const messages = [
+  said(1, 'mina', '14:59:01'),
+  said(2, 'mina', '14:59:40'),
+  said(3, 'jun', '14:59:50'),
+  said(4, 'jun', '15:00:00'),
+  said(5, 'mina', '15:00:10'),
+];
+const rows = (changes) =>
+  rowsOf({ messages, unsent: [], userId: 'mina', partnerReadSeq: 4, ...changes }).reverse();
+
+test('days divide at midnight in Seoul, and never at the edge of a page', () => {
+  const days = (changes) => rows(changes).map(({ newDay }) => newDay);
+  expect(days()).toEqual(['2030-03-04', null, null, '2030-03-05', null]);
+  expect(days({ messages: messages.slice(2) })).toEqual([null, '2030-03-05', null]);
+});
+
+test("one person's messages within a minute share a picture and a time", () => {
+  expect(rows().map(({ startsGroup }) => startsGroup)).toEqual([true, false, true, true, true]);
+  expect(rows().map(({ endsGroup }) => endsGroup)).toEqual([false, true, true, true, true]);
+});
+
+test('the last message read says so, and a later one says that it was sent', () => {
+  expect(rows().map(({ receipt }) => receipt)).toEqual([null, 'read', null, null, 'sent']);
+});
+
+test('a message keeps its row when it is acknowledged', () => {
+  const unsent = [{ clientId: 'c5', type: 'text', queuedAt: messages[4].sentAt }];
+  const keysOf = (list) => list.map(({ rowKey }) => rowKey);
+  expect(keysOf(rows({ messages: messages.slice(0, 4), unsent }))).toEqual(keysOf(rows()));
+});
