@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsSuspended } from '../../hooks/useAccount';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useSession } from '../../hooks/useSession';
 import { layout } from '../../theme';
 import Notice from '../Notice/Notice';
 import styles from './Screen.styles';
@@ -13,6 +14,8 @@ function Banners() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isSuspended = useIsSuspended();
+  // Before sign-in nothing is saved to show, and the form reports its own failures.
+  if (!useSession()) return null;
   return (
     <>
       {!isOnline && (

@@ -51,12 +51,11 @@ export default {
     },
     pro: {
       label: ['전문가로 시작', 'As a professional'],
-      hint: ['내 지역의 요청에 견적을 보내요', 'Quote on requests in your area'],
+      hint: [
+        '내 지역의 요청을 받아요. 견적을 보내려면 사업자등록증 확인이 필요해요',
+        'See requests in your area. Quoting needs a business registration certificate',
+      ],
     },
-    needsCertificate: [
-      '견적을 보내려면 사업자등록증 확인이 필요해요. 요청은 그 전에도 둘러볼 수 있어요.',
-      'To send quotes you need a checked business registration certificate. You can browse requests before that.',
-    ],
     start: ['시작하기', 'Get started'],
     startPro: ['프로필 만들러 가기', 'Set up my profile'],
   },

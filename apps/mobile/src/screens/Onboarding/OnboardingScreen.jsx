@@ -9,7 +9,6 @@ import {
   FormField,
   Header,
   IconTile,
-  Notice,
   Screen,
   Stack,
   SubmitButton,
@@ -71,7 +70,6 @@ export default function OnboardingScreen({ onChooseFirstScreen }) {
         </Field>
       </Body>
       <Footer>
-        {isPro && <Notice message={t('onboarding.needsCertificate')} />}
         <SubmitButton
           form={form}
           label={isPro ? t('onboarding.startPro') : t('onboarding.start')}
