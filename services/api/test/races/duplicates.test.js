@@ -71,6 +71,12 @@ describeRaces('the same thing many times at once', (server) => {
     assert.equal(await isHidden(), (await Promise.any(decisions)).status === 'actioned');
   });
 
+  test('users who report each other are all heard, though their locks cross', async () => {
+    const users = await Promise.all(Array.from({ length: COPIES }, () => server.customer()));
+    const reports = users.map((user, at) => user.report('user', users.at(-1 - at).id));
+    assert.deepEqual(await tally(reports), { ok: COPIES });
+  });
+
   test('messages from four devices are stored once each, with no gap in seq', async () => {
     const { customer, pro, threadId } = await server.deal();
     const devices = await Promise.all(

@@ -1,0 +1,50 @@
+// The allowances that docs/api.md states, at a fiftieth of their size. A refused call counts too,
+// so most calls here are left empty.
+import assert from 'node:assert/strict';
+import { before, test } from 'node:test';
+import { describeApi } from '../harness.js';
+
+const SCALE = 1 / 50;
+
+const ALLOWANCES = {
+  'POST /auth/sms/request': 600,
+  'POST /auth/sms/verify': 600,
+  'GET /health': 6000,
+  'POST /media': 200,
+  'POST /requests': 200,
+  'POST /reports': 60,
+  'POST /support-inquiries': 60,
+};
+
+/** Makes two calls more than the allowance, of which exactly two must be refused as too often. */
+async function assertAllows(stated, call, alreadyUsed = 0) {
+  const count = Math.ceil(stated * SCALE) - alreadyUsed + 2;
+  const replies = await Promise.all(Array.from({ length: count }, (_, at) => call(at)));
+  assert.equal(replies.filter(({ error }) => error === 'too_often').length, 2);
+}
+
+describeApi(
+  'rates',
+  (server) => {
+    let user;
+    before(async () => (user = await server.signIn()));
+
+    for (const [signature, stated] of Object.entries(ALLOWANCES)) {
+      const usedBySigningIn = signature.includes('/auth/') ? 1 : 0;
+      const call = async () => (await user.call(...signature.split(' '))).body;
+      test(signature, () => assertAllows(stated, call, usedBySigningIn));
+    }
+
+    test('all other routes share one allowance', () => {
+      const urls = ['/me', '/threads', '/requests'];
+      return assertAllows(1200, async (at) => (await user.call('GET', urls[at % 3])).body);
+    });
+
+    test('a user’s sockets share an allowance for each event', async () => {
+      const devices = [await user.connect(), await user.connect()];
+      await assertAllows(100, (at) => devices[at % 2].ask('message.send', {}));
+      await assertAllows(300, (at) => devices[at % 2].ask('message.read', {}));
+    });
+  },
+  { env: { RATE_LIMIT_SCALE: String(SCALE) } },
+);
