@@ -1,3 +1,5 @@
+const { withEntitlementsPlist } = require('expo/config-plugins');
+
 const BLUE = '#2563EB';
 
 // Libraries and Expo's template declare these; the app uses none of them.
@@ -7,6 +9,13 @@ const UNUSED_PERMISSIONS = [
   'RECEIVE_BOOT_COMPLETED',
   'SYSTEM_ALERT_WINDOW',
 ];
+
+// expo-notifications asks Apple for remote push, which local notifications do not need.
+const withoutRemotePush = (config) =>
+  withEntitlementsPlist(config, (mod) => {
+    delete mod.modResults['aps-environment'];
+    return mod;
+  });
 
 module.exports = {
   name: '일손',
@@ -22,12 +31,17 @@ module.exports = {
   },
   android: {
     package: 'app.ilson',
+    // Cached chats and unsent photos stay out of cloud backups.
+    allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BLUE },
     blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
   web: { lang: 'ko', favicon: './assets/icon.png', themeColor: BLUE },
-  experiments: { baseUrl: '/app' },
+  // Set for the web build only: Expo would move a phone bundle's assets under it too.
+  experiments: { baseUrl: process.env.WEB_BASE_URL },
   plugins: [
+    // Listed first, so it runs last.
+    withoutRemotePush,
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BLUE }],
     [
       'expo-image-picker',

@@ -50,7 +50,7 @@ export async function buildWebApp() {
   const staging = '.expo/web-build';
   const code = await runTool('expo', ['export', '--platform', 'web', '--output-dir', staging], {
     cwd: MOBILE,
-    env: EXPO_ENV,
+    env: { ...EXPO_ENV, WEB_BASE_URL: '/app' },
     stdio: [0, 2, 2],
   });
   if (code !== 0) fail('The web app did not build.');

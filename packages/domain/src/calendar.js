@@ -6,9 +6,13 @@ const SEOUL_OFFSET_MS = 9 * HOUR_MS;
 /** Milliseconds, from milliseconds, a Date or an ISO string. */
 export const toMs = (instant) => (typeof instant === 'number' ? instant : +new Date(instant));
 
+const seoulStamp = (instant) => new Date(toMs(instant) + SEOUL_OFFSET_MS).toISOString();
+
 /** The `YYYY-MM-DD` that calendars in Seoul show at this instant. */
-export const seoulDay = (instant) =>
-  new Date(toMs(instant) + SEOUL_OFFSET_MS).toISOString().slice(0, 10);
+export const seoulDay = (instant) => seoulStamp(instant).slice(0, 10);
+
+/** The `HH:mm` that clocks in Seoul show at this instant. */
+export const seoulTime = (instant) => seoulStamp(instant).slice(11, 16);
 
 export const startOfSeoulDay = (day) => Date.parse(day) - SEOUL_OFFSET_MS;
 

@@ -1,12 +1,11 @@
 // Values as people read them. Dates and times are Seoul's, wherever the phone is.
-import { TZDate } from '@date-fns/tz';
 import {
   DAY_MS,
   HOUR_MS,
   regionLabel,
   regionName,
   seoulDay,
-  startOfSeoulDay,
+  seoulTime,
   toMs,
 } from '@ilson/domain';
 import { format } from 'date-fns/format';
@@ -15,6 +14,7 @@ import { ko } from 'date-fns/locale/ko';
 import { i18n, LANGUAGES } from './index';
 
 const MINUTE_MS = 60_000;
+const DAY_WITHOUT_CLOCK_CHANGE = '2020-01-07';
 
 const grouped = (number) => String(number).replace(/\B(?=(\d{3})+(?!\d))/g, ',');
 
@@ -43,8 +43,10 @@ function briefEnglishWon(amount) {
 function formattersFor(language) {
   const t = i18n.getFixedT(language);
   const locale = language === 'ko' ? ko : enUS;
-  const inSeoul = (instant, pattern) =>
-    format(new TZDate(toMs(instant), 'Asia/Seoul'), t(`pattern.${pattern}`), { locale });
+  // A stamp without a zone is read and written in the phone's own, so it comes out unchanged.
+  const write = (stamp, pattern) => format(new Date(stamp), t(`pattern.${pattern}`), { locale });
+
+  const time = (instant) => write(`${DAY_WITHOUT_CLOCK_CHANGE}T${seoulTime(instant)}`, 'time');
 
   /** A `{ko, en}` label from the catalogue. */
   const label = (text) => text?.[language] ?? '';
@@ -53,7 +55,7 @@ function formattersFor(language) {
 
   function day(calendarDay) {
     const isThisYear = calendarDay.slice(0, 4) === seoulDay(Date.now()).slice(0, 4);
-    return inSeoul(startOfSeoulDay(calendarDay), isThisYear ? 'day' : 'dayWithYear');
+    return write(`${calendarDay}T12:00`, isThisYear ? 'day' : 'dayWithYear');
   }
 
   function span(ms) {
@@ -109,9 +111,9 @@ function formattersFor(language) {
           : (isOneDay ? [dateFrom] : [dateFrom, dateTo]).map(day).join(' ~ ');
       return timeSlot ? `${days} · ${t(`timeSlot.${timeSlot}`)}` : days;
     },
-    time: (instant) => inSeoul(instant, 'time'),
+    time,
     date: (instant) => day(seoulDay(instant)),
-    dateTime: (instant) => `${day(seoulDay(instant))} ${inSeoul(instant, 'time')}`,
+    dateTime: (instant) => `${day(seoulDay(instant))} ${time(instant)}`,
     ago(instant, now) {
       const ms = now - toMs(instant);
       if (ms < MINUTE_MS) return t('span.justNow');
