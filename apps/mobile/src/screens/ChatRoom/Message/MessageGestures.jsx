@@ -96,7 +96,7 @@ export default function MessageGestures({ message, isOwn, children }) {
         renderRightActions={renderActions}
         onSwipeableOpenStartDrag={reveal}
         onSwipeableClose={() => setIsRevealed(false)}
-        childrenContainerStyle={styles.cover}
+        childrenContainerStyle={isRevealed && styles.cover}
       >
         <GestureDetector gesture={longPress} touchAction="pan-y">
           <View
