@@ -3,6 +3,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { getLinkingURL } from 'expo-linking';
 import { keychain } from 'expo-secure-store';
 import App from './App';
 import { client } from './src/api/client';
@@ -13,6 +14,10 @@ jest.mock('expo-constants', () => ({
   __esModule: true,
   ...jest.requireActual('expo-constants'),
   default: { expoConfig: require('./app.config'), executionEnvironment: 'bare' },
+}));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  getLinkingURL: jest.fn(() => null),
 }));
 jest.mock('expo-notifications', () => ({
   getPermissionsAsync: async () => ({ granted: false, canAskAgain: false }),
@@ -77,14 +82,18 @@ const press = async (role, name) =>
 const fill = async (label, text) =>
   fireEvent.changeText((await screen.findAllByLabelText(label, {}, PATIENTLY))[0], text);
 
+async function signIn() {
+  await fill('휴대폰 번호', '010 1234 5678');
+  await press('button', '인증번호 받기');
+  await fill('인증번호', '012345');
+}
+
 test('a new user signs in with an autofilled code, reaches Home and signs out', async () => {
   const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
   jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
   render(<App />);
 
-  await fill('휴대폰 번호', '010 1234 5678');
-  await press('button', '인증번호 받기');
-  await fill('인증번호', '012345');
+  await signIn();
   await fill('이름', '김민아');
   expect(calls.get('post /auth/sms/verify').body).toEqual({ phone: user.phone, code: '012345' });
 
@@ -103,4 +112,13 @@ test('a new user signs in with an autofilled code, reaches Home and signs out', 
   expect(calls.get('post /auth/sign-out').authorization).toBe('Bearer mina-token');
   expect(keychain.size).toBe(0);
   expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes(user.id))).toEqual([]);
+});
+
+test("a link in the app's own scheme opens its screen after sign-in", async () => {
+  user.displayName = '김민아';
+  getLinkingURL.mockReturnValue('ilson://app/notifications');
+  render(<App />);
+
+  await signIn();
+  expect(await screen.findByRole('heading', { name: '알림' }, PATIENTLY)).toBeOnTheScreen();
 });
