@@ -1,8 +1,12 @@
 import fastifyMultipart from '@fastify/multipart';
 import { LIMITS, Refusal } from '@ilson/domain';
 import * as z from 'zod';
+import { limitSimultaneous } from './rates.js';
 import { Photo } from './replies.js';
 import { route } from './route.js';
+
+// An upload waits in memory for its turn to be decoded. The app sends one or two at a time.
+const MAX_UPLOADS_AT_ONCE = 12;
 
 const binary = { type: 'string', format: 'binary' };
 
@@ -50,7 +54,9 @@ export async function mediaRoutes(app) {
       rate: 'upload',
       schema: UPLOAD,
     },
-    async (request) => media.upload(request.user, await readUpload(request)),
+    limitSimultaneous(MAX_UPLOADS_AT_ONCE, async (request) =>
+      media.upload(request.user, await readUpload(request)),
+    ),
   );
 
   route(

@@ -51,3 +51,20 @@ export function createEventLimit(app, name) {
     if (isExceeded) throw new Refusal('too_often');
   };
 }
+
+/** Wraps a handler so that one user has at most `max` calls under way. */
+export function limitSimultaneous(max, handler) {
+  const underWay = new Map();
+  return async (request) => {
+    const { id } = request.user;
+    const calls = underWay.get(id) ?? new Set();
+    if (calls.size >= max) throw new Refusal('too_often', { retryAfter: 1 });
+    underWay.set(id, calls.add(request));
+    try {
+      return await handler(request);
+    } finally {
+      calls.delete(request);
+      if (calls.size === 0) underWay.delete(id);
+    }
+  };
+}
