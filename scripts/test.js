@@ -1,4 +1,5 @@
 // `npm test` runs every suite. `npm test -- server browser` runs only those named.
+import { availableParallelism } from 'node:os';
 import { obtainChromium } from './lib/chromium.js';
 import { installDependencies } from './lib/install.js';
 import { findPostgres, startThrowawayPostgres } from './lib/postgres.js';
@@ -23,7 +24,12 @@ const SUITES = {
       .flatMap(sourceFiles)
       .filter((file) => file.endsWith('.test.js'));
     const env = { TEST_POSTGRES_URL: await postgresUrl() };
-    return run(process.execPath, ['--test', '--test-reporter=spec', ...files], { env });
+    // Node's default leaves a core idle, and these tests often wait for a disk or a database.
+    const options = [
+      '--test-reporter=spec',
+      `--test-concurrency=${Math.min(availableParallelism(), 4)}`,
+    ];
+    return run(process.execPath, ['--test', ...options, ...files], { env });
   },
 
   app: () => runTool('jest', [], { cwd: MOBILE }),
