@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createStorage, DATABASES } from '../../test/harness.js';
 import { readSettings } from '../settings.js';
 import { openDatabase } from './index.js';
@@ -13,6 +16,9 @@ const selectNames = query((db, $) =>
 );
 const namesLike = async (connection, pattern) =>
   (await selectNames(connection, { pattern })).map(({ name }) => name);
+
+/** Lets another transaction run, if the database allows it to. */
+const giveWay = () => sleep(50);
 
 for (const kind of DATABASES) {
   describe(`transactions (${kind})`, () => {
@@ -38,20 +44,38 @@ for (const kind of DATABASES) {
       assert.deepEqual(await namesLike(database, 'a%'), ['a1', 'a4']);
     });
 
-    test('readers see a write when it is answered, and not before', async () => {
-      await database.write(async (tx) => {
+    test('readers never see a write that is undone, and see one that is answered', async () => {
+      let reading;
+      const undone = database.write(async (tx) => {
         await add(tx, 'b1');
-        assert.deepEqual(await namesLike(database, 'b%'), []);
+        reading = namesLike(database, 'b%');
+        await giveWay();
+        throw new Error('refused');
       });
-      assert.deepEqual(await namesLike(database, 'b%'), ['b1']);
+      await assert.rejects(undone, /refused/);
+      assert.deepEqual(await reading, []);
+      await database.write((tx) => add(tx, 'b2'));
+      assert.deepEqual(await namesLike(database, 'b%'), ['b2']);
     });
 
     test('a read keeps one snapshot', async () => {
+      let writing;
       await database.read(async (tx) => {
         assert.deepEqual(await namesLike(tx, 'c%'), []);
-        await database.write((writing) => add(writing, 'c1'));
+        writing = database.write((other) => add(other, 'c1'));
+        await giveWay();
         assert.deepEqual(await namesLike(tx, 'c%'), []);
       });
+      await writing;
+      assert.deepEqual(await namesLike(database, 'c%'), ['c1']);
+    });
+
+    test('a read that fails takes no simultaneous read with it', async () => {
+      const [failed, other] = await Promise.allSettled([
+        database.read(() => Promise.reject(new Error('refused'))),
+        database.read((tx) => namesLike(tx, 'hash%')),
+      ]);
+      assert.deepEqual([failed.status, other.status], ['rejected', 'fulfilled']);
     });
 
     test('a missing value is an error, not a null', async () => {
@@ -59,3 +83,18 @@ for (const kind of DATABASES) {
     });
   });
 }
+
+test(
+  'commits reach SQLite’s main file while the database is open',
+  { timeout: 30_000 },
+  async (t) => {
+    const storage = await createStorage('sqlite');
+    const database = await openDatabase(readSettings(storage.env));
+    t.after(() => database.close().then(storage.remove));
+    const file = path.join(storage.env.DATA_DIR, 'ilson.sqlite');
+    for (const name of ['first-commit', 'second-commit']) {
+      await database.write((tx) => add(tx, name));
+      while (!readFileSync(file).includes(name)) await sleep(20, null, { signal: t.signal });
+    }
+  },
+);

@@ -24,39 +24,31 @@ const JSON_COLUMNS = new Set([
 
 const toCamelCase = (name) => name.replace(/_(\w)/g, (_, letter) => letter.toUpperCase());
 
-function decoderOf(key) {
-  if (BOOLEAN_COLUMNS.has(key)) return Boolean;
-  return JSON_COLUMNS.has(key) ? JSON.parse : null;
+/** The source of an expression for the value in column `at`. */
+function decoded(key, at) {
+  const value = `values[${at}]`;
+  if (BOOLEAN_COLUMNS.has(key)) return `${value} === null ? null : Boolean(${value})`;
+  return JSON_COLUMNS.has(key) ? `${value} === null ? null : JSON.parse(${value})` : value;
 }
 
-function objectReader(fields) {
-  // Copying a blank gives every row one shape; adding keys one by one makes slow objects.
-  const blank = Object.fromEntries(fields.map(({ key }) => [key, null]));
-  return (values) => {
-    const row = { ...blank };
-    for (const { key, at, decode, readNested } of fields) {
-      const value = values[at];
-      if (value === null) continue;
-      if (readNested) row[key] = readNested(values);
-      else row[key] = decode ? decode(value) : value;
-    }
-    return row;
-  };
-}
+const property = (key, source) => `${JSON.stringify(key)}: ${source}`;
 
-/** @returns a function from one result's values to its row. `a:b` names key `b` of `row.a`. */
+const propertiesOf = (fields) => fields.map(({ key, at }) => property(key, decoded(key, at)));
+
+/**
+ * @returns a function from one result's values to its row. `a:b` names key `b` of `row.a`.
+ *   It is compiled to one object literal, which is several times faster than a loop over the keys.
+ *   Only the queries' own column names go into its source.
+ */
 export function rowReader(columnNames) {
   const groups = { '': [] };
   columnNames.forEach((name, at) => {
     const [key, group = ''] = toCamelCase(name).split(':').reverse();
-    (groups[group] ??= []).push({ key, at, decode: decoderOf(key), readNested: null });
+    (groups[group] ??= []).push({ key, at });
   });
   const { '': ownFields, ...nestedGroups } = groups;
-  const nestedFields = Object.entries(nestedGroups).map(([key, fields]) => ({
-    key,
-    at: fields[0].at,
-    decode: null,
-    readNested: objectReader(fields),
-  }));
-  return objectReader([...ownFields, ...nestedFields]);
+  const nested = Object.entries(nestedGroups).map(([key, fields]) =>
+    property(key, `values[${fields[0].at}] === null ? null : {${propertiesOf(fields)}}`),
+  );
+  return new Function('values', `return {${[...propertiesOf(ownFields), ...nested]}};`);
 }

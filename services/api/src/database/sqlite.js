@@ -1,11 +1,15 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Refusal } from '@ilson/domain';
 import Sqlite from 'better-sqlite3';
 import { SqliteDialect } from 'kysely';
+import pLimit from 'p-limit';
+import { checkpointInBackground } from './checkpoints.js';
 import { sqliteDialect as dialect } from './dialects.js';
 import { migrate } from './migrate.js';
 import { rowReader } from './rows.js';
 
-const MAX_WRITES_PER_COMMIT = 256;
+const MAX_BATCH_SIZE = 256;
+const PAGE_CACHE_KB = 48_000;
 const STORAGE_FAULT = /^SQLITE_(BUSY|FULL|IOERR|READONLY|CANTOPEN)/;
 
 function prepare(handle, text) {
@@ -21,6 +25,7 @@ function connect(file) {
   handle.pragma('journal_mode = WAL');
   handle.pragma('synchronous = FULL');
   handle.pragma('temp_store = MEMORY');
+  handle.pragma(`cache_size = -${PAGE_CACHE_KB}`);
   const prepared = new Map();
 
   function execute({ text }, parameters) {
@@ -50,79 +55,96 @@ function connect(file) {
 }
 
 /**
- * Writes that arrive together run one after another inside one transaction, a savepoint each, and
- * so share one sync of the disk. None of them is answered, not even refused, before that commit.
+ * Gathers the work that arrives in one turn of the event loop, to share one transaction.
+ * @param runTogether takes the works, and resolves to their outcomes as `Promise.allSettled` does
  */
-function createWriteQueue({ command, transaction }) {
+function createQueue(runTogether) {
   const waiting = [];
   let draining = null;
 
-  async function attempt({ work, resolve, reject }, tx) {
-    command('savepoint write');
-    try {
-      const result = await work(tx);
-      command('release write');
-      return () => resolve(result);
-    } catch (error) {
-      // A fault of the disk may have ended the transaction, and the other writes with it.
-      if (error.code === 'database_unavailable') throw error;
-      command('rollback to write');
-      command('release write');
-      return () => reject(error);
-    }
-  }
-
-  async function commitTogether(writes) {
-    const answers = [];
-    try {
-      await transaction('begin immediate', async (tx) => {
-        for (const write of writes) answers.push(await attempt(write, tx));
-      });
-      for (const answer of answers) answer();
-    } catch (error) {
-      for (const { reject } of writes) reject(error);
-    }
-  }
-
   async function drain() {
     while (waiting.length > 0) {
-      await new Promise(setImmediate);
-      await commitTogether(waiting.splice(0, MAX_WRITES_PER_COMMIT));
+      await nextTurn();
+      const batch = waiting.splice(0, MAX_BATCH_SIZE);
+      try {
+        const outcomes = await runTogether(batch.map(({ work }) => work));
+        outcomes.forEach(({ status, value, reason }, at) =>
+          status === 'fulfilled' ? batch[at].resolve(value) : batch[at].reject(reason),
+        );
+      } catch (error) {
+        for (const { reject } of batch) reject(error);
+      }
     }
     draining = null;
   }
 
-  const write = (work) =>
+  const add = (work) =>
     new Promise((resolve, reject) => {
       waiting.push({ work, resolve, reject });
       draining ??= drain();
     });
 
-  return { write, drained: () => draining };
+  return { add, drained: () => draining };
 }
 
+/**
+ * Writes run one after another, a savepoint each, and share one sync of the disk. None of them is
+ * answered, not even refused, before that commit.
+ */
+function writeTogether({ command, transaction }, works) {
+  async function attempt(work, tx) {
+    command('savepoint write');
+    try {
+      const value = await work(tx);
+      command('release write');
+      return { status: 'fulfilled', value };
+    } catch (reason) {
+      // A fault of the disk may have ended the transaction, and the other writes with it.
+      if (reason.code === 'database_unavailable') throw reason;
+      command('rollback to write');
+      command('release write');
+      return { status: 'rejected', reason };
+    }
+  }
+
+  return transaction('begin immediate', async (tx) => {
+    const outcomes = [];
+    for (const work of works) outcomes.push(await attempt(work, tx));
+    return outcomes;
+  });
+}
+
+/** Reads share a snapshot, taken after the last of them arrived, and the file locks that it costs. */
+const readTogether = ({ transaction }, works) =>
+  transaction('begin', (tx) => Promise.allSettled(works.map(async (work) => work(tx))));
+
+/**
+ * Reads and writes take turns on one connection. A reader of its own would lose its whole page
+ * cache at every commit.
+ */
 export async function openSqlite(file) {
-  const writer = connect(file);
-  await writer.transaction('begin immediate', () =>
-    migrate(new SqliteDialect({ database: writer.handle }), dialect),
+  const connection = connect(file);
+  const { handle } = connection;
+  await connection.transaction('begin immediate', () =>
+    migrate(new SqliteDialect({ database: handle }), dialect),
   );
-  const { write, drained } = createWriteQueue(writer);
+  const checkpoints = checkpointInBackground(handle);
+  const inTurn = pLimit(1);
+  const reads = createQueue((works) => inTurn(readTogether, connection, works));
+  const writes = createQueue((works) =>
+    inTurn(writeTogether, connection, works).finally(checkpoints.request),
+  );
 
-  // Readers have a connection of their own, so they never see what is not yet committed.
-  const reader = connect(file);
-  let lastRead = Promise.resolve();
+  return {
+    dialect,
+    execute: (statement, parameters) => reads.add((tx) => tx.execute(statement, parameters)),
+    read: reads.add,
+    write: writes.add,
 
-  function read(work) {
-    const result = lastRead.then(() => reader.transaction('begin', work));
-    lastRead = result.catch(() => {});
-    return result;
-  }
-
-  async function close() {
-    await Promise.all([drained(), lastRead]);
-    reader.handle.close();
-    writer.handle.close();
-  }
-
-  return { dialect, execute: reader.execute, read, write, close };
+    async close() {
+      await Promise.all([reads.drained(), writes.drained()]);
+      await checkpoints.stop();
+      handle.close();
+    },
+  };
 }

@@ -1,0 +1,33 @@
+// A commit is durable once it is in SQLite's log. Copying the log into the database, a checkpoint,
+// means scattered writes and another sync, so a thread does it while the server goes on serving.
+import { Worker } from 'node:worker_threads';
+
+const THREAD = new URL('checkpointThread.js', import.meta.url);
+const DELAY_MS = 100;
+
+// The log starts over only when all of it has been copied, which the thread never achieves while
+// writes keep coming. At this length the writer copies the little that is left.
+const MAX_LOG_PAGES = 16_000;
+
+/** @returns `{request, stop}`. Call `request` after each commit on `handle`. */
+export function checkpointInBackground(handle) {
+  handle.pragma(`wal_autocheckpoint = ${MAX_LOG_PAGES}`);
+  let timer = null;
+  const thread = new Worker(THREAD, { workerData: handle.name, execArgv: [] });
+  const exited = new Promise((resolve) => thread.on('exit', resolve));
+  thread.on('message', () => (timer = null));
+  // Nothing is lost with the thread: the log keeps every commit, and the writer then copies it all.
+  thread.on('error', (error) => process.emitWarning(error));
+
+  return {
+    request() {
+      timer ??= setTimeout(() => thread.postMessage('checkpoint'), DELAY_MS);
+    },
+
+    stop() {
+      clearTimeout(timer);
+      thread.postMessage('stop');
+      return exited;
+    },
+  };
+}
