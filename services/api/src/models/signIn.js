@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
 import { inserter, placeholdersFor, query, queryOne } from '../database/statement.js';
-import { selectUsers } from './users.js';
 
 export const insertSession = inserter('sessions');
 
 export const findUserBySession = queryOne((db, $) =>
-  selectUsers(db)
-    .innerJoin('sessions', 'sessions.userId', 'users.id')
-    .select(['tokenHash', 'expiresAt as sessionExpiresAt'])
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['id', 'status', 'isAdmin', 'tokenHash', 'expiresAt as sessionExpiresAt'])
     .where('tokenHash', '=', $.tokenHash)
     .where('expiresAt', '>', $.now),
 );

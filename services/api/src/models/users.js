@@ -13,7 +13,7 @@ export const personAs = (name, table, more = []) =>
   nested(name, table, ['id', 'displayName', 'photoKey', ...more]);
 
 /** Users, with the little of the pro profile that most actions need. */
-export const selectUsers = (db) =>
+const selectUsers = (db) =>
   db
     .selectFrom('users')
     .leftJoin('proProfiles', 'proProfiles.userId', 'users.id')

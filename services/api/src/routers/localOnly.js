@@ -6,7 +6,10 @@ import { isLoopback } from '../settings.js';
 
 const PROXY_HEADER = /^(forwarded|via|x-forwarded-.*|x-real-ip|(cf-connecting|true-client)-ip)$/;
 
-const pointsHere = (url) => URL.canParse(url) && isLoopback(new URL(url).hostname);
+const USUAL_ADDRESS = /^http:\/\/(127\.0\.0\.1|localhost)(:\d+)?$/;
+
+const pointsHere = (url) =>
+  USUAL_ADDRESS.test(url) || (URL.canParse(url) && isLoopback(new URL(url).hostname));
 
 function comesFromLocalPage(headers) {
   if (headers.origin !== undefined) return pointsHere(headers.origin);

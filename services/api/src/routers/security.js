@@ -26,7 +26,7 @@ function securityHeaders() {
 
 /** Expo's dev server serves the page from another port of the same machine. */
 function isDevServerPage({ headers: { origin }, hostname }) {
-  if (!URL.canParse(origin)) return false;
+  if (!origin || !URL.canParse(origin)) return false;
   const page = new URL(origin).hostname;
   return isLoopback(page) || page === hostname;
 }

@@ -40,9 +40,9 @@ async function discardPersonalPhotos(tx, user) {
   await discardUnusedOfUploader(tx, { uploaderId: user.id, discardAt: tx.now });
 }
 
-export function createAccountService({ actEvenIfSuspended, keyedHash }) {
+export function createAccountService({ database, actEvenIfSuspended, keyedHash }) {
   return {
-    get: accountView,
+    get: async (user) => accountView(await findUser(database, user)),
 
     update: (user, input) =>
       actEvenIfSuspended(user, async (tx) => {
