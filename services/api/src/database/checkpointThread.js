@@ -7,7 +7,7 @@ handle.pragma('synchronous = FULL');
 
 const COMMANDS = {
   // A passive checkpoint holds up neither readers nor the writer.
-  checkpoint: () => parentPort.postMessage(handle.pragma('wal_checkpoint(PASSIVE)')),
+  checkpoint: () => handle.pragma('wal_checkpoint(PASSIVE)'),
 
   stop() {
     handle.close();

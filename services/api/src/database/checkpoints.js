@@ -15,13 +15,15 @@ export function checkpointInBackground(handle) {
   let timer = null;
   const thread = new Worker(THREAD, { workerData: handle.name, execArgv: [] });
   const exited = new Promise((resolve) => thread.on('exit', resolve));
-  thread.on('message', () => (timer = null));
   // Nothing is lost with the thread: the log keeps every commit, and the writer then copies it all.
   thread.on('error', (error) => process.emitWarning(error));
 
   return {
     request() {
-      timer ??= setTimeout(() => thread.postMessage('checkpoint'), DELAY_MS);
+      timer ??= setTimeout(() => {
+        timer = null;
+        thread.postMessage('checkpoint');
+      }, DELAY_MS);
     },
 
     stop() {
