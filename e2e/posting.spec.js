@@ -167,17 +167,7 @@ for (const timezoneId of ['Asia/Seoul', 'America/Los_Angeles']) {
   }) => {
     server.clock.set('2030-03-01T00:30:00+09:00');
     const customer = await server.customer();
-    // Playwright's clock replaces `Date` with one that cannot be subclassed, as the app's zoned
-    // dates need. So the page opens without it, and only `Date.now` is moved.
-    const { offset } = server.clock;
-    server.clock.advance(-offset);
     const page = await open(customer, '/app/', { timezoneId });
-    server.clock.advance(offset);
-    await page.addInitScript((ms) => {
-      const { now } = Date;
-      Date.now = () => now() + ms;
-    }, offset);
-    await page.reload();
     await fillUpTo(page, 'review');
     await button(page, '일정 수정').click();
     await radio(page, '정해진 날이 있어요').click();

@@ -20,6 +20,16 @@ function createRunningClock() {
   return clock;
 }
 
+/**
+ * Sets a context's pages, present and future, `offset` ahead of the real time. Only `Date.now` is
+ * moved: Playwright's own clock replaces `Date` with one that the app's zoned dates cannot extend.
+ */
+async function shiftPages(context, offset) {
+  const shift = (ms) => void (Date.now = () => new Date().getTime() + ms);
+  await context.addInitScript(shift, offset);
+  for (const page of context.pages()) await page.evaluate(shift, offset);
+}
+
 /** Once for the whole context, so that a test can sign out and reload. */
 const storageOf = (person, origin) => ({
   cookies: [],
@@ -66,7 +76,7 @@ export const test = base.extend({
         ...options,
       });
       watchForProblems(context, new URL(server.url).host, problems.report);
-      if (server.clock.offset) await context.clock.setSystemTime(server.clock.now());
+      if (server.clock.offset) await shiftPages(context, server.clock.offset);
       const page = await context.newPage();
       await page.goto(address);
       return page;
@@ -78,8 +88,7 @@ export const test = base.extend({
   passTime: ({ browser, server }, use) =>
     use(async (ms) => {
       server.clock.advance(ms);
-      for (const context of browser.contexts())
-        await context.clock.setSystemTime(server.clock.now());
+      for (const context of browser.contexts()) await shiftPages(context, server.clock.offset);
       await server.services.housekeeping.run();
     }),
 });
