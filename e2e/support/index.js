@@ -31,7 +31,7 @@ async function shiftPages(context, offset) {
 }
 
 /** Once for the whole context, so that a test can sign out and reload. */
-const storageOf = (person, origin) => ({
+export const storageOf = (person, origin) => ({
   cookies: [],
   origins: [
     {
