@@ -12,6 +12,12 @@ for (const region of REGIONS) {
   childrenByCode.set(region.parentCode, [...(childrenByCode.get(region.parentCode) ?? []), region]);
 }
 
+// As pickers in Korea list them: the capital area, the other large cities, then the provinces.
+const PROVINCE_ORDER = '11 41 28 26 27 30 31 36 51 43 44 52 12 47 48 50'.split(' ');
+childrenByCode
+  .get(null)
+  .sort((a, b) => PROVINCE_ORDER.indexOf(a.code) - PROVINCE_ORDER.indexOf(b.code));
+
 export const findRegion = (code) => byCode.get(code);
 
 /** The regions directly under `code`; the provinces for `null`. */
@@ -46,6 +52,13 @@ export function regionName(code, language) {
   if (!region) return code;
   if (language !== 'ko') return region.nameEn;
   return region.parentCode ? region.name : shortProvinceName(region.name);
+}
+
+/** A region's own name, or its whole label where others share that name: 분당구, but 부산 중구. */
+export function distinctRegionName(code, language) {
+  const name = byCode.get(code)?.name;
+  const isShared = REGIONS.some((region) => region.name === name && region.code !== code);
+  return (isShared ? regionLabel : regionName)(code, language);
 }
 
 /** "경기 성남시 분당구", or "Bundang-gu, Seongnam-si, Gyeonggi". */

@@ -11,7 +11,7 @@ test('names regions as people say them', () => {
     childRegions(null)
       .map(({ code }) => regionName(code, 'ko'))
       .join(' '),
-    '서울 전남광주 부산 대구 인천 대전 울산 세종 경기 충북 충남 경북 경남 제주 강원 전북',
+    '서울 경기 인천 부산 대구 대전 울산 세종 강원 충북 충남 전북 전남광주 경북 경남 제주',
   );
 });
 

@@ -1,6 +1,7 @@
 // Values as people read them. Dates and times are Seoul's, wherever the phone is.
 import {
   DAY_MS,
+  distinctRegionName,
   HOUR_MS,
   regionLabel,
   regionName,
@@ -64,13 +65,33 @@ function formattersFor(language) {
     return t('span.minutes', { count: Math.max(1, Math.floor(ms / MINUTE_MS)) });
   }
 
+  /** The catalogue writes English units as "room(s)". */
+  const unit = (field, count) => label(field.unit).replace('(s)', count === 1 ? '' : 's');
+
   function answer(field, value) {
     const option = (choice) => label(field.options.find((at) => at.value === choice)?.label);
     if (field.options) return [value].flat().map(option).join(', ');
     if (field.type === 'boolean') return t(value ? 'common.yes' : 'common.no');
     if (field.type === 'region') return regionLabel(value, language);
     if (field.type === 'text') return value;
-    return [grouped(value), label(field.unit)].join(language === 'ko' ? '' : ' ').trim();
+    return [grouped(value), unit(field, value)].join(language === 'ko' ? '' : ' ').trim();
+  }
+
+  /** "면적: 32평", but just "포장이사" where the answer already says what was asked. */
+  function namedAnswer(field, value) {
+    const [name, text] = [label(field.short), answer(field, value)];
+    return text.toLowerCase().includes(name.toLowerCase()) ? text : `${name}: ${text}`;
+  }
+
+  /** "서울 마포구"; for a route, "마포구 → 분당구" or "마포구 안에서 이동". */
+  function place({ regionCode, conditions }) {
+    if (!conditions?.destination) return regionLabel(regionCode, language);
+    const [from, to] = [regionCode, conditions.destination].map((code) =>
+      distinctRegionName(code, language),
+    );
+    return regionCode === conditions.destination
+      ? t('place.within', { name: from })
+      : `${from} → ${to}`;
   }
 
   return {
@@ -80,17 +101,15 @@ function formattersFor(language) {
     day,
     /** The answer to one of a subcategory's questions. */
     answer,
+    namedAnswer,
+    unit,
     number: grouped,
     categoryName: (category) => (language === 'ko' ? category?.nameKo : category?.nameEn) ?? '',
     /** A customer's or a pro's name; deleted accounts have none. */
     personName: (person) => person.businessName ?? person.displayName ?? t('common.formerUser'),
     region: (code) => regionLabel(code, language),
     regionName: (code) => regionName(code, language),
-    /** "서울 마포구", or "마포구 → 분당구" for a route. */
-    place: ({ regionCode, conditions }) =>
-      conditions?.destination
-        ? [regionCode, conditions.destination].map((code) => regionName(code, language)).join(' → ')
-        : regionLabel(regionCode, language),
+    place,
     /** A quote's price with its subcategory's unit. */
     price: (priceKrw, priceUnit = 'total') =>
       priceKrw === null ? t('price.open') : t(`price.${priceUnit}`, { amount: won(priceKrw) }),

@@ -67,3 +67,11 @@ test('a price made brief for the comparison is never rounded', () => {
 test("days and times are Seoul's", () => {
   expect(formatters.ko.dateTime('2020-02-29T15:30:00Z')).toBe('2020년 3월 1일 (일) 오전 12:30');
 });
+
+test('a route says where it goes, also within one district or between namesakes', () => {
+  const route = (regionCode, destination) =>
+    formatters.ko.place({ regionCode, conditions: { destination } });
+  expect(route('11440', '41135')).toBe('마포구 → 분당구');
+  expect(route('11440', '11440')).toBe('마포구 안에서 이동');
+  expect(route('11140', '26110')).toBe('서울 중구 → 부산 중구');
+});

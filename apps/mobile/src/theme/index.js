@@ -71,6 +71,7 @@ export const shadows = {
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
   backdrop: { flex: 1, backgroundColor: colors.sunken },
   column: {

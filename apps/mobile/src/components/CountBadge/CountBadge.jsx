@@ -6,7 +6,7 @@ export default function CountBadge({ count, style }) {
   if (!count) return null;
   return (
     <View style={[styles.badge, style]}>
-      <Text variant="tag" color="onPrimary" maxFontSizeMultiplier={1.3}>
+      <Text variant="tag" color="onPrimary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {count > 99 ? '99+' : count}
       </Text>
     </View>

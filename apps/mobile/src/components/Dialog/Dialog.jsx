@@ -3,10 +3,11 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
+import { layout } from '../../theme';
 import Button from '../Button/Button';
 import Notice from '../Notice/Notice';
 import Overlay from '../Overlay/Overlay';
-import { Stack } from '../Stack/Stack';
+import { Row, Stack } from '../Stack/Stack';
 import Text from '../Text/Text';
 import styles from './Dialog.styles';
 import Facts from './Facts';
@@ -43,21 +44,25 @@ export default function Dialog({
           {facts && <Facts facts={facts} />}
           {message && <Text color="soft">{message}</Text>}
         </ScrollView>
-        <Stack gap="xs" style={styles.actions}>
+        <Stack gap="sm" style={styles.actions}>
           {error && <Notice tone="danger" message={format.refusal(error.code)} />}
-          {!isRefused && (
+          <Row wrap style={styles.answers}>
+            {!isRefused && (
+              <Button
+                label={confirmLabel}
+                variant={destructive ? 'danger' : 'primary'}
+                busy={isPending}
+                onPress={() => mutate()}
+                style={layout.grow}
+              />
+            )}
             <Button
-              label={confirmLabel}
-              variant={destructive ? 'danger' : 'primary'}
-              busy={isPending}
-              onPress={() => mutate()}
+              label={isRefused ? t('common.close') : (cancelLabel ?? t('common.goBack'))}
+              variant="outline"
+              onPress={dismiss}
+              style={layout.grow}
             />
-          )}
-          <Button
-            label={isRefused ? t('common.close') : (cancelLabel ?? t('common.goBack'))}
-            variant={isRefused ? 'outline' : 'quiet'}
-            onPress={dismiss}
-          />
+          </Row>
         </Stack>
       </View>
     </Overlay>

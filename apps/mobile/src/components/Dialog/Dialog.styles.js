@@ -6,13 +6,15 @@ export default StyleSheet.create({
   dialog: {
     width: '88%',
     maxWidth: 380,
-    maxHeight: '86%',
+    maxHeight: '92%',
     borderRadius: radius.sheet,
     backgroundColor: colors.card,
   },
-  content: { gap: space.md, padding: space.xl, paddingBottom: space.md },
-  facts: { padding: space.lg, borderRadius: radius.control, backgroundColor: colors.page },
-  fact: { alignItems: 'baseline' },
-  value: { flex: 1, textAlign: 'right' },
-  actions: { paddingHorizontal: space.xl, paddingTop: space.sm, paddingBottom: space.lg },
+  content: { gap: space.md, padding: space.gutter, paddingTop: space.xl, paddingBottom: space.md },
+  facts: { padding: space.md, borderRadius: radius.control, backgroundColor: colors.page },
+  // A value too long to sit beside its label goes under it.
+  fact: { alignItems: 'baseline', columnGap: space.lg, rowGap: 0 },
+  actions: { paddingHorizontal: space.gutter, paddingTop: space.sm, paddingBottom: space.gutter },
+  // Side by side with the action on the right, or above the other where they do not fit.
+  answers: { flexDirection: 'row-reverse' },
 });

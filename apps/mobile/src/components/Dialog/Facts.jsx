@@ -1,3 +1,4 @@
+import { layout } from '../../theme';
 import { Row, Stack } from '../Stack/Stack';
 import Text from '../Text/Text';
 import styles from './Dialog.styles';
@@ -7,14 +8,14 @@ export default function Facts({ facts }) {
   return (
     <Stack gap="sm" style={styles.facts}>
       {facts.map(({ label, value, isKey }) => (
-        <Row key={label} gap="lg" style={styles.fact}>
+        <Row key={label} spread wrap style={styles.fact}>
           <Text variant="detail" color="soft">
             {label}
           </Text>
           <Text
             variant={isKey ? 'section' : 'label'}
             color={isKey ? 'primaryDark' : 'text'}
-            style={styles.value}
+            style={layout.shrink}
           >
             {value}
           </Text>

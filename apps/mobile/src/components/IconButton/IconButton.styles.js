@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { radius, TOUCH_TARGET } from '../../theme';
+import { radius, space, TOUCH_TARGET } from '../../theme';
 
 export default StyleSheet.create({
   button: {
@@ -9,5 +9,5 @@ export default StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.round,
   },
-  badge: { position: 'absolute', top: 3, right: 1 },
+  badge: { position: 'absolute', top: -2, right: -space.xs },
 });

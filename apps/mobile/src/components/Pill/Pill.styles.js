@@ -9,6 +9,7 @@ export default StyleSheet.create({
     gap: space.xs,
     paddingHorizontal: 10,
     paddingVertical: space.xs,
-    borderRadius: radius.round,
+    // Round on one line, and still a neat box on two.
+    borderRadius: radius.control,
   },
 });

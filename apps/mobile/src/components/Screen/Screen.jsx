@@ -8,6 +8,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSession } from '../../hooks/useSession';
 import { layout } from '../../theme';
 import Notice from '../Notice/Notice';
+import { IsInGutter } from './gutter';
 import styles from './Screen.styles';
 
 function Banners() {
@@ -34,8 +35,8 @@ export function Screen({ header, children }) {
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.screen}>
       <View style={[layout.fill, { paddingTop: insets.top, paddingBottom: bottom }]}>
-        {header}
         <Banners />
+        {header}
         {children}
       </View>
     </KeyboardAvoidingView>
@@ -45,12 +46,14 @@ export function Screen({ header, children }) {
 /** A screen's scrolling content, inside the gutter. */
 export function Body({ contentStyle, ...props }) {
   return (
-    <ScrollView
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.body, contentStyle]}
-      {...props}
-    />
+    <IsInGutter value>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.body, contentStyle]}
+        {...props}
+      />
+    </IsInGutter>
   );
 }
 

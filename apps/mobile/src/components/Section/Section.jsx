@@ -6,7 +6,7 @@ import Text from '../Text/Text';
 export default function Section({ title, action, children }) {
   return (
     <Stack>
-      <Row spread>
+      <Row spread wrap>
         <Text role="heading" aria-level={2} variant="section" style={layout.shrink}>
           {title}
         </Text>

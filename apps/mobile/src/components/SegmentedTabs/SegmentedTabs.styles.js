@@ -11,7 +11,8 @@ export default StyleSheet.create({
     backgroundColor: colors.sunken,
   },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
     paddingHorizontal: space.xs,

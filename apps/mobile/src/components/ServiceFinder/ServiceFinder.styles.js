@@ -9,8 +9,14 @@ export default StyleSheet.create({
     paddingHorizontal: space.xs,
     paddingVertical: space.sm,
   },
-  tile: { width: '33.33%', alignItems: 'center', gap: 6, paddingVertical: space.sm },
-  fifth: { width: '20%' },
+  tile: {
+    width: '33.33%',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.sm,
+  },
+  fifth: { width: '20%', paddingHorizontal: 0 },
   clear: { marginRight: -space.md },
   results: { gap: 0, paddingVertical: space.sm },
 });

@@ -1,15 +1,18 @@
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Card from '../Card/Card';
+import { IsInGutter } from '../Screen/gutter';
 import { Stack } from '../Stack/Stack';
 import styles from './Skeleton.styles';
 
 const LINE_WIDTHS = ['45%', '85%', '65%'];
 
-export default function Skeleton({ cards = 3, style = styles.inGutter }) {
+export default function Skeleton({ cards = 3, style }) {
   const { t } = useTranslation();
+  const gutter = !useContext(IsInGutter) && styles.inGutter;
   return (
-    <Stack role="progressbar" aria-label={t('common.loading')} style={style}>
+    <Stack role="progressbar" aria-label={t('common.loading')} style={style ?? gutter}>
       {Array.from({ length: cards }, (_, index) => (
         <Card key={index}>
           {LINE_WIDTHS.map((width) => (

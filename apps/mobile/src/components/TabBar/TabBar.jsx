@@ -37,7 +37,7 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
             onPress={open}
             style={styles.tab}
           >
-            <View>
+            <View style={styles.icon}>
               <Icon name={ICONS[name] + (isSelected ? '' : '-outline')} size={24} color={color} />
               <CountBadge count={count} style={styles.badge} />
             </View>

@@ -16,5 +16,7 @@ export default StyleSheet.create({
     gap: 2,
     paddingVertical: space.xs,
   },
-  badge: { position: 'absolute', top: -4, left: 15 },
+  // As wide as the tab, so that a long count has room beside the icon.
+  icon: { alignSelf: 'stretch', alignItems: 'center' },
+  badge: { position: 'absolute', top: -4, left: '50%', marginLeft: space.xs },
 });

@@ -138,7 +138,7 @@ export default {
     banner: ['새 알림', 'New alert'],
     invite: [
       '알림을 켜면 다른 앱을 보는 동안에도 소식을 받을 수 있어요.',
-      'Turn on alerts to hear of news while you are in another app.',
+      'Turn on alerts to get updates while you are in another app.',
     ],
   },
   notification: {

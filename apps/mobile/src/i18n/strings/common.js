@@ -37,7 +37,7 @@ export default {
     blocked: ['인터넷에 연결되면 보낼 수 있어요.', 'You can send this once you are back online.'],
   },
   failure: {
-    title: ['불러오지 못했어요', 'This did not load'],
+    title: ['불러오지 못했어요', 'Could not load this'],
     unavailable: ['지금은 볼 수 없어요', 'This is not available'],
   },
   suspension: {
@@ -69,6 +69,7 @@ export default {
     day: ['하루 {{amount}}', '{{amount}} a day'],
     month: ['월 {{amount}}', '{{amount}} a month'],
   },
+  place: { within: ['{{name}} 안에서 이동', 'Within {{name}}'] },
   schedule: { flexible: ['날짜 협의', 'Flexible dates'] },
   timeSlot: {
     morning: ['오전', 'Morning'],

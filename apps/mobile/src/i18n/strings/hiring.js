@@ -12,7 +12,7 @@ export default {
       title: ['{{name}} 전문가를 고용할까요?', 'Hire {{name}}?'],
       message: [
         '이 견적으로 확정되고, 다른 견적은 모두 마감돼요. 비용은 전문가에게 직접 내요.',
-        'This fixes the quote and declines any others. You pay the professional directly.',
+        'This locks in the quote and declines any others. You pay the professional directly.',
       ],
       done: ['고용했어요. 채팅으로 일정을 맞춰 보세요.', 'Hired. Settle the details in chat.'],
     },
@@ -57,7 +57,7 @@ export default {
       title: ['요청을 취소할까요?', 'Cancel this request?'],
       message: [
         '받은 견적이 모두 마감되고, 새 견적도 오지 않아요.',
-        'Any quotes are declined, and no more will come.',
+        'All its quotes will close, and no new ones will come.',
       ],
       message_in_progress: [
         '고용한 전문가에게 취소를 알릴게요. 되돌릴 수 없으니 먼저 채팅으로 상의해 주세요.',
@@ -138,7 +138,7 @@ export default {
   requestDetail: {
     title: ['요청 상세', 'Request'],
     report: ['요청 신고하기', 'Report this request'],
-    facts: ['요청 내용', 'What was asked'],
+    facts: ['요청 내용', 'Request details'],
     underReview: [
       '신고가 접수되어 검토 중이에요. 그동안 새 견적과 고용이 멈춰요.',
       'This request was reported and is under review. New quotes and hiring are paused.',

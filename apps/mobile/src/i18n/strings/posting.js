@@ -4,12 +4,12 @@ export default {
   home: {
     title: ['어떤 일손이\n필요하세요?', 'What do you need\na hand with?'],
     promise: [
-      `한 번 요청하면 견적을 ${LIMITS.activeQuotes}개까지 받아 봐요.`,
-      `Ask once and compare up to ${LIMITS.activeQuotes} quotes.`,
+      `한 번 요청하면 견적을 ${LIMITS.activeQuotes}개까지 받아요.`,
+      `Ask once, get up to ${LIMITS.activeQuotes} quotes.`,
     ],
     seeAll: ['전체 보기', 'See all'],
     how: {
-      ask: ['1분이면 요청 끝', 'Ask in a minute'],
+      ask: ['요청은 한 번만', 'Ask just once'],
       askHint: ['몇 가지 질문에 답하기만 하면 돼요.', 'Just answer a few questions.'],
       compare: ['견적을 한눈에 비교', 'Compare quotes side by side'],
       compareHint: [
@@ -43,7 +43,7 @@ export default {
       '새로 시작하면 아래 요청에 입력한 내용과 사진이 지워져요.',
       'Starting a new one deletes its answers and photos.',
     ],
-    replace: ['지우고 새로 작성', 'Delete it and start anew'],
+    replace: ['지우고 새로 작성', 'Delete and start over'],
     saved: ['임시 저장했어요. 홈에서 이어서 쓸 수 있어요.', 'Saved. You can continue from Home.'],
     unsaved: [
       '기기 공간이 부족해 임시 저장하지 못했어요. 앱을 닫기 전에 등록해 주세요.',
@@ -86,7 +86,7 @@ export default {
     },
     region: {
       site: ['어느 지역에서 필요하세요?', 'Where do you need it?'],
-      route: ['어디에서 출발하나요?', 'Where does it start from?'],
+      route: ['어디에서 출발하나요?', 'Where is the pick-up?'],
       remote: ['어떻게 진행할까요?', 'How would you like to work?'],
       hint: [
         '상세 주소는 전문가와 채팅할 때 알려 주면 돼요.',
@@ -122,7 +122,7 @@ export default {
       anyTime: ['상관없어요', 'Any time'],
     },
     questions: {
-      title: ['견적에 필요한 것만 여쭤볼게요', 'A few details for an exact quote'],
+      title: ['견적에 필요한 것만 여쭤볼게요', 'A few details for accurate quotes'],
       fewer: ['하나 줄이기', 'One fewer'],
       more: ['하나 늘리기', 'One more'],
       many: ['여러 개 고를 수 있어요.', 'Choose all that apply.'],
@@ -153,7 +153,7 @@ export default {
         '등록해 두면 새로 활동하는 전문가가 볼 수 있어요.',
         'If you post it, those who join later will see it.',
       ],
-      deadline: ['{{when}}까지 견적을 받아요.', 'It takes quotes until {{when}}.'],
+      deadline: ['{{when}}까지 견적을 받아요.', 'Open for quotes until {{when}}.'],
       endOfDay: ['{{day}} 밤 12시', 'the end of {{day}}'],
     },
   },

@@ -90,7 +90,7 @@ export default {
     tabs: {
       verifications: ['사업자', 'Checks'],
       reports: ['신고', 'Reports'],
-      suspended: ['정지', 'Barred'],
+      suspended: ['정지', 'Suspended'],
       inquiries: ['문의', 'Inbox'],
     },
     empty: {
@@ -148,7 +148,7 @@ export default {
     dismiss: {
       label: ['기각', 'Dismiss'],
       title: ['신고를 기각할까요?', 'Dismiss these reports?'],
-      message: ['신고로 숨겨진 내용은 다시 보여요.', 'Content that they hid is shown again.'],
+      message: ['신고로 숨겨진 내용은 다시 보여요.', 'Anything hidden by them is shown again.'],
     },
     reinstate: {
       label: ['정지 해제', 'Reinstate'],

@@ -20,10 +20,7 @@ function KeyAnswers({ questions, conditions }) {
   return (
     <Row wrap gap="xs">
       {answered.map((field) => (
-        <Pill
-          key={field.key}
-          label={`${format.label(field.short)}: ${format.answer(field, conditions[field.key])}`}
-        />
+        <Pill key={field.key} label={format.namedAnswer(field, conditions[field.key])} />
       ))}
     </Row>
   );

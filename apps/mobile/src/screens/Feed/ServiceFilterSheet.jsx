@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Body, Chip, ChoiceCard, Field, Loaded, Row, Sheet } from '../../components';
+import { Body, Chip, Field, Loaded, Row, Sheet } from '../../components';
 import { useCatalogue } from '../../hooks/useCatalogue';
 import { useFormat } from '../../hooks/useFormat';
 import { useMyProProfile } from '../../hooks/useProProfile';
@@ -15,7 +15,9 @@ export default function ServiceFilterSheet({ value, onChoose, onClose }) {
   return (
     <Sheet title={t('feed.filter.service')} onClose={onClose}>
       <Body>
-        <ChoiceCard label={t('feed.filter.allServices')} {...choice(undefined)} />
+        <Row>
+          <Chip label={t('feed.filter.allServices')} {...choice(undefined)} />
+        </Row>
         <Loaded query={profile}>
           {({ subcategoryIds }) =>
             catalogue.grouped(subcategoryIds).map(({ category, subcategories }) => (

@@ -40,9 +40,9 @@ export default function RequestShortcuts({ request }) {
 
   if (shortcuts.length === 0) return null;
   return (
-    <Row>
+    <Row wrap>
       {shortcuts.map((shortcut) => (
-        <Button key={shortcut.label} small variant="outline" style={layout.fill} {...shortcut} />
+        <Button key={shortcut.label} small variant="outline" style={layout.grow} {...shortcut} />
       ))}
     </Row>
   );

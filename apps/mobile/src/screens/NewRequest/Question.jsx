@@ -121,7 +121,7 @@ function Quantity(props) {
       value={String(value ?? '')}
       onChangeText={onChange}
       placeholder={`${format.number(min)} ~ ${format.number(max)}`}
-      suffix={format.label(field.unit)}
+      suffix={format.unit(field)}
       trailing={!decimal && max <= LARGEST_STEPPED && <Stepper {...props} />}
     />
   );

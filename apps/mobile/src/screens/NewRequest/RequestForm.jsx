@@ -61,7 +61,7 @@ function StepBody({ form, ...props }) {
 
   return (
     <Body ref={scroller}>
-      <Stack ref={content} collapsable={false} gap="xl" style={styles.step}>
+      <Stack ref={content} collapsable={false} gap="xl">
         <Step {...{ form, errorRef, scrollTo }} {...props} />
       </Stack>
     </Body>

@@ -1,5 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { Avatar, Card, Pill, Row, Section, Stack, Text, VerifiedBadge } from '../../components';
+import {
+  Avatar,
+  Card,
+  Icon,
+  Pill,
+  Row,
+  Section,
+  Stack,
+  Text,
+  VerifiedBadge,
+} from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { useServiceLabels } from '../../hooks/useServiceLabels';
 import { layout } from '../../theme';
@@ -50,7 +60,15 @@ export default function Introduction({ pro }) {
         <Row style={styles.figures}>
           <Figure
             label={t('proProfile.rating')}
-            value={reviewCount ? `★ ${ratingAvg.toFixed(1)}` : t('reputation.new')}
+            value={
+              reviewCount ? (
+                <>
+                  <Icon name="star" size={16} color="star" /> {ratingAvg.toFixed(1)}
+                </>
+              ) : (
+                t('reputation.new')
+              )
+            }
           />
           <Figure
             label={t('proProfile.completed')}

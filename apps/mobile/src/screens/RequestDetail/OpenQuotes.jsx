@@ -1,11 +1,12 @@
 import { LIMITS, lowestPrice, QUOTE_ORDERS, sortQuotes } from '@ilson/domain';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Chip, IconTile, Row, Section, Stack, Text } from '../../components';
+import { Button, Card, IconTile, Row, Section, Stack, Text } from '../../components';
 import { useCatalogue } from '../../hooks/useCatalogue';
 import { layout } from '../../theme';
 import Comparison from './Comparison/Comparison';
 import QuoteCard from './QuoteCard';
+import styles from './RequestDetail.styles';
 
 function NoQuotesYet() {
   const { t } = useTranslation();
@@ -36,12 +37,17 @@ export default function OpenQuotes({ request, quotes, scrollTo }) {
   const canCompare = quotes.length > 1;
 
   const orders = canCompare && (
-    <Row role="radiogroup" aria-label={t('quotes.sort')} gap="xs">
+    <Row role="radiogroup" aria-label={t('quotes.sort')} gap="xs" style={styles.orders}>
       {QUOTE_ORDERS.map((value) => (
-        <Chip
+        <Button
+          small
+          role="radio"
+          variant={value === order ? 'plain' : 'quiet'}
+          icon={value === order ? 'checkmark' : undefined}
           key={value}
           label={t(`quotes.order.${value}`)}
-          selected={value === order}
+          aria-checked={value === order}
+          style={styles.order}
           onPress={() => setOrder(value)}
         />
       ))}

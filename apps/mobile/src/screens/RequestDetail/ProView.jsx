@@ -27,7 +27,6 @@ import { useConfirm } from '../../hooks/useOverlays';
 import { useSituation } from '../../hooks/useSituation';
 import { layout } from '../../theme';
 import QuoteTerms from './QuoteTerms';
-import styles from './RequestDetail.styles';
 import Summary from './Summary';
 import Timeline from './Timeline';
 
@@ -40,10 +39,10 @@ function MyQuote({ request, quote, onRevise }) {
     revise: {
       variant: 'tinted',
       label: t('quoteSheet.revise'),
-      style: styles.grow,
+      style: layout.grow,
       onPress: onRevise,
     },
-    askToComplete: { variant: 'tinted', label: t('deal.askToComplete.label'), style: styles.grow },
+    askToComplete: { variant: 'tinted', label: t('deal.askToComplete.label'), style: layout.grow },
   };
   const offered = Object.keys(buttons).filter((action) => available.includes(action));
 

@@ -41,7 +41,7 @@ export default function QuoteCard({ request, quote, isLowest, ref }) {
           <Avatar person={pro} />
           <Stack gap="xs" style={layout.fill}>
             <View style={styles.flow}>
-              <Text variant="strong" style={layout.shrink}>
+              <Text variant="strong" numberOfLines={2} style={layout.shrink}>
                 {name}
               </Text>
               <VerifiedBadge pro={pro} />
@@ -73,7 +73,7 @@ export default function QuoteCard({ request, quote, isLowest, ref }) {
           icon="chatbubble-outline"
           label={t('quotes.chat')}
           onPress={() => navigation.navigate('ChatRoom', { threadId })}
-          style={styles.grow}
+          style={layout.grow}
         />
         {available.includes('hire') && (
           <Button
@@ -81,7 +81,7 @@ export default function QuoteCard({ request, quote, isLowest, ref }) {
             label={t('deal.hire.label')}
             disabled={!isOnline}
             onPress={() => run('hire')}
-            style={styles.grow}
+            style={layout.grow}
           />
         )}
       </Row>

@@ -2,6 +2,8 @@ import { StyleSheet } from 'react-native';
 import { colors, radius, space } from '../../theme';
 
 export default StyleSheet.create({
+  orders: { marginVertical: -space.sm },
+  order: { gap: 2, paddingHorizontal: space.xs },
   highlighted: { borderColor: colors.primary },
   flow: {
     flexDirection: 'row',
@@ -11,6 +13,5 @@ export default StyleSheet.create({
     rowGap: 2,
   },
   note: { padding: space.md, borderRadius: radius.control, backgroundColor: colors.page },
-  grow: { flexGrow: 1 },
   rows: { gap: 0, paddingVertical: space.xs },
 });

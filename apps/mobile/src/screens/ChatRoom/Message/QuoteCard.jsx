@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Fact, Icon, Pill, Row, Stack, Text } from '../../../components';
+import { Fact, Icon, Row, Stack, Text } from '../../../components';
 import { useCatalogue } from '../../../hooks/useCatalogue';
 import { useFormat } from '../../../hooks/useFormat';
 import { layout } from '../../../theme';
@@ -15,9 +15,7 @@ export default function QuoteCard({ message, thread }) {
   const { priceKrw, includes, note, revision } = message.params;
   const isReplaced = revision < thread.acceptance.revision;
   const color = isReplaced ? 'soft' : 'primaryDark';
-  const items = costItems
-    .filter(({ key }) => includes.includes(key))
-    .map(({ label }) => format.label(label));
+  const { included } = format.costItems(costItems, includes);
 
   return (
     <View style={styles.card}>
@@ -42,12 +40,13 @@ export default function QuoteCard({ message, thread }) {
         ) : (
           <Fact icon="eye-off-outline">{t('message.hiddenNote')}</Fact>
         )}
-        {items.length > 0 && (
-          <Row wrap gap="xs">
-            {items.map((item) => (
-              <Pill key={item} icon="checkmark" label={item} />
-            ))}
-          </Row>
+        {included !== '' && (
+          <Text variant="meta" color="soft">
+            <Text variant="tag" color={color}>
+              {t('deal.terms.included')}
+            </Text>
+            {`  ${included}`}
+          </Text>
         )}
       </Stack>
     </View>

@@ -64,7 +64,7 @@ export function Score({ pro, isBest }) {
   }
   return (
     <Figure isBest={isBest}>
-      <Row gap="xs">
+      <Row style={styles.score}>
         <Icon name="star" size={12} color="star" />
         <CellText variant="label" color={inkOf(isBest)}>
           {pro.ratingAvg.toFixed(1)}

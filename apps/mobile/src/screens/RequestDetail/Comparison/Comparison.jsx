@@ -19,7 +19,7 @@ function Line({ label, quotes, children: cellOf }) {
           {label}
         </Text>
       </View>
-      <View style={[styles.across, isRoomy && styles.cellsBeside]}>
+      <View style={[styles.across, isRoomy ? styles.cellsBeside : styles.inset]}>
         {quotes.map((quote) => (
           <View key={quote.id} role="cell" style={styles.cell}>
             {cellOf(quote)}
@@ -34,7 +34,7 @@ function Heads({ quotes, onPick }) {
   const { t } = useTranslation();
   const isRoomy = quotes.length <= ROOMY_COLUMNS;
   return (
-    <View role="row" style={styles.across}>
+    <View role="row" style={[styles.across, !isRoomy && styles.inset]}>
       <View
         role="columnheader"
         aria-label={t('quotes.pro')}

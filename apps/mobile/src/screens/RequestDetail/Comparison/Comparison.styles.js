@@ -4,6 +4,7 @@ import { colors, radius, space } from '../../../theme';
 export default StyleSheet.create({
   card: { gap: 0, padding: 0 },
   across: { flexDirection: 'row' },
+  inset: { paddingHorizontal: space.xs },
   ruled: { borderTopWidth: 1, borderColor: colors.sunken },
   labelBeside: {
     width: '30%',
@@ -11,10 +12,20 @@ export default StyleSheet.create({
     paddingLeft: space.md,
     paddingVertical: space.xs,
   },
-  labelAbove: { paddingHorizontal: space.md, paddingVertical: 2, backgroundColor: colors.page },
+  labelAbove: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    backgroundColor: colors.page,
+  },
   cellsBeside: { flex: 1, minHeight: 40 },
   column: { flex: 1 },
-  cell: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: space.xs },
+  cell: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+    paddingVertical: 6,
+  },
   head: {
     alignItems: 'center',
     gap: space.xs,
@@ -23,6 +34,7 @@ export default StyleSheet.create({
     paddingBottom: space.sm,
   },
   figure: { alignItems: 'center', maxWidth: '100%', paddingVertical: 2 },
-  best: { minWidth: '88%', borderRadius: radius.small, backgroundColor: colors.primaryTint },
+  score: { gap: 1 },
+  best: { minWidth: '84%', borderRadius: radius.small, backgroundColor: colors.primaryTint },
   notes: { padding: space.md },
 });

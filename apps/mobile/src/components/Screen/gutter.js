@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+
+/** True inside a `Body`, which already keeps its content clear of the screen's sides. */
+export const IsInGutter = createContext(false);
