@@ -65,8 +65,9 @@ function formattersFor(language) {
     return t('span.minutes', { count: Math.max(1, Math.floor(ms / MINUTE_MS)) });
   }
 
-  /** The catalogue writes English units as "room(s)". */
-  const unit = (field, count) => label(field.unit).replace('(s)', count === 1 ? '' : 's');
+  /** The catalogue writes English units as "room(s)" and "balcony(ies)". */
+  const unit = (field, count) =>
+    label(field.unit).replace(/(y(?=\(ies))?\((i?e?s)\)$/, count === 1 ? '$1' : '$2');
 
   function answer(field, value) {
     const option = (choice) => label(field.options.find((at) => at.value === choice)?.label);
@@ -138,7 +139,11 @@ function formattersFor(language) {
       if (ms < MINUTE_MS) return t('span.justNow');
       return ms < 14 * DAY_MS ? t('span.ago', { span: span(ms) }) : day(seoulDay(instant));
     },
-    timeLeft: (instant, now) => t('span.left', { span: span(toMs(instant) - now) }),
+    /** A far deadline goes to the nearest day, and a near one is never overstated. */
+    timeLeft(instant, now) {
+      const ms = toMs(instant) - now;
+      return t('span.left', { span: span(ms > 3 * DAY_MS ? ms + DAY_MS / 2 : ms) });
+    },
     /** The sentence for a refusal code. `limits` (`{min, max}`) makes it more exact. */
     refusal: (code, limits) =>
       t([...(limits ? [`limited.${code}`] : []), `refusal.${code}`, 'refusal.server_error'], {

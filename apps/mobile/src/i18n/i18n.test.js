@@ -75,3 +75,16 @@ test('a route says where it goes, also within one district or between namesakes'
   expect(route('11440', '11440')).toBe('마포구 안에서 이동');
   expect(route('11140', '26110')).toBe('서울 중구 → 부산 중구');
 });
+
+test('an English unit agrees with its number', () => {
+  const said = (en) =>
+    [1, 2].map((count) => formatters.en.answer({ type: 'number', unit: { en } }, count));
+  expect(['day(s)', 'balcony(ies)', 'kg'].flatMap(said)).toEqual([
+    '1 day',
+    '2 days',
+    '1 balcony',
+    '2 balconies',
+    '1 kg',
+    '2 kg',
+  ]);
+});

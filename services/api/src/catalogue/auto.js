@@ -349,7 +349,7 @@ export default category(
           'damagedSeats',
           '복원할 좌석 | Seats to repair',
           '복원할 좌석은 몇 개인가요? | How many seats need repair?',
-          '개 | seats',
+          '개 | seat(s)',
           [1, 12],
         ).when('problems', 'wear'),
         handover,

@@ -81,7 +81,7 @@ export default category(
           'balconies',
           '베란다 | Balconies',
           '베란다는 몇 곳인가요? | How many balconies?',
-          '곳 | balconies',
+          '곳 | balcony(ies)',
           [0, 5],
         ),
         yesNo(
@@ -312,7 +312,7 @@ export default category(
           'seats',
           '소파 크기 | Sofa size',
           '소파는 몇 인용인가요? | How many does the sofa seat?',
-          '인용 | seats',
+          '인용 | seat(s)',
           [1, 10],
         ).when('items', 'fabricSofa', 'leatherSofa'),
         many('stains', '얼룩 | Stains', '지워야 할 얼룩이 있나요? | Any stains to remove?', {
@@ -368,7 +368,7 @@ export default category(
           'storeys',
           '건물 높이 | Storeys',
           '몇 층짜리 건물인가요? | How many storeys?',
-          '층 건물 | storeys',
+          '층 건물 | storey(s)',
           [1, 70],
         ).card(),
         frequency.card(),

@@ -18,7 +18,7 @@ const storeys = number(
   'storeys',
   '건물 높이 | Storeys',
   '몇 층짜리 건물인가요? | How many storeys?',
-  '층 건물 | storeys',
+  '층 건물 | storey(s)',
   [1, 70],
 );
 

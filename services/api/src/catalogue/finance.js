@@ -449,7 +449,7 @@ export default category(
           'count',
           '물건 수 | Properties',
           '평가할 물건은 몇 건인가요? | How many properties?',
-          '건 | properties',
+          '건 | property(ies)',
           [1, 100],
         ),
       ],

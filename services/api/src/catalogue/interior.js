@@ -287,7 +287,7 @@ export default category(
           'panels',
           '문짝 수 | Panels',
           '문짝과 창은 모두 몇 개쯤인가요? | About how many doors and panels?',
-          '짝 | panels',
+          '짝 | panel(s)',
           [0, 200],
         ).card(),
         one(

@@ -205,7 +205,7 @@ export default category(
           'boxes',
           '상자 | Boxes',
           '잔짐은 큰 상자로 몇 개쯤인가요? | About how many large boxes?',
-          '상자 | boxes',
+          '상자 | box(es)',
           [0, 60],
         ).card(),
         many(
@@ -247,7 +247,7 @@ export default category(
           'desks',
           '책상 수 | Desks',
           '책상은 몇 개인가요? | How many desks?',
-          '개 | desks',
+          '개 | desk(s)',
           [0, 500],
         ),
         many(

@@ -119,7 +119,7 @@ export default category(
           'copies',
           '수량 | Copies',
           '몇 부 필요하세요? | How many copies?',
-          '부 | copies',
+          '부 | copy(ies)',
           [1, 1000000],
         ).when('printing', true),
       ],
@@ -236,7 +236,7 @@ export default category(
           'screens',
           '화면 수 | Screens',
           '화면은 몇 개쯤인가요? | About how many screens?',
-          '개 | screens',
+          '개 | screen(s)',
           [1, 300],
         ).optional(),
         budget.card(),
@@ -343,7 +343,7 @@ export default category(
           'retouched',
           '보정본 | Retouched',
           '보정본은 몇 장 필요하세요? | How many retouched photos?',
-          '장 | photos',
+          '장 | photo(s)',
           [1, 1000],
         )
           .optional()

@@ -86,7 +86,7 @@ export default category(
           'tonnes',
           '무게 | Weight',
           '무게는 얼마쯤인가요? | About how heavy is it?',
-          '톤 | tonnes',
+          '톤 | tonne(s)',
           [0.1, 25],
         )
           .decimal()
@@ -298,7 +298,7 @@ export default category(
           'passengers',
           '인원 | Passengers',
           '몇 명이 타나요? | How many passengers?',
-          '명 | passengers',
+          '명 | passenger(s)',
           [1, 1000],
         ).card(),
         one('trip', '일정 | Trip', '어떤 일정인가요? | What kind of trip?', {

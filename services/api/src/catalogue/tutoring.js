@@ -208,7 +208,7 @@ export default category(
           'essays',
           '주당 첨삭 | Essays a week',
           '일주일에 몇 편을 첨삭받을까요? | How many essays marked a week?',
-          '편 | essays',
+          '편 | essay(s)',
           [0, 10],
         ).optional(),
         experience,

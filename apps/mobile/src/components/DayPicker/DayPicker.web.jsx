@@ -21,14 +21,17 @@ function Day({ day, isChosen, isToday, disabled, onPick }) {
   const color = isChosen ? 'onPrimary' : isToday ? 'primaryDark' : 'text';
   return (
     <Touchable
-      aria-label={format.day(day)}
       aria-pressed={isChosen}
       aria-current={isToday ? 'date' : undefined}
       disabled={disabled}
       onPress={() => onPick(day)}
       style={styles.cell}
     >
-      <View style={[styles.disc, isToday && styles.today, isChosen && styles.chosen]}>
+      <View
+        role="img"
+        aria-label={format.day(day)}
+        style={[styles.disc, isToday && styles.today, isChosen && styles.chosen]}
+      >
         <Text variant={isChosen ? 'strong' : 'body'} color={disabled ? 'borderStrong' : color}>
           {Number(day.slice(8))}
         </Text>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { FlatList } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { Loaded } from '../Loaded/Loaded';
+import { IsInGutter } from '../Screen/gutter';
 import Skeleton from '../Skeleton/Skeleton';
 import styles from './PagedList.styles';
 
@@ -37,7 +38,11 @@ export default function PagedList({ query, empty, header, contentStyle, onRefres
           ListHeaderComponent={header}
           ListEmptyComponent={empty}
           ListFooterComponent={
-            query.isFetchingNextPage ? <Skeleton cards={1} style={null} /> : null
+            query.isFetchingNextPage ? (
+              <IsInGutter value>
+                <Skeleton cards={1} />
+              </IsInGutter>
+            ) : null
           }
           onEndReached={loadMore}
           onEndReachedThreshold={1}

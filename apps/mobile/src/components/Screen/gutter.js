@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** True inside a `Body`, which already keeps its content clear of the screen's sides. */
+/** True inside a `Body` or a list, which already keeps its content clear of the screen's sides. */
 export const IsInGutter = createContext(false);

@@ -8,11 +8,11 @@ import styles from './Skeleton.styles';
 
 const LINE_WIDTHS = ['45%', '85%', '65%'];
 
-export default function Skeleton({ cards = 3, style }) {
+export default function Skeleton({ cards = 3 }) {
   const { t } = useTranslation();
   const gutter = !useContext(IsInGutter) && styles.inGutter;
   return (
-    <Stack role="progressbar" aria-label={t('common.loading')} style={style ?? gutter}>
+    <Stack role="progressbar" aria-label={t('common.loading')} style={gutter}>
       {Array.from({ length: cards }, (_, index) => (
         <Card key={index}>
           {LINE_WIDTHS.map((width) => (

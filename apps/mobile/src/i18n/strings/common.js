@@ -17,7 +17,7 @@ export default {
     formerUser: ['탈퇴한 사용자', 'Former user'],
     atLeast: ['최소 {{min}}자', 'at least {{min}}'],
     notifications: ['알림', 'Notifications'],
-    unread: ['{{label}}, 안 읽음 {{count}}개', '{{label}}, {{count}} unread'],
+    unread: ['{{label}}, 안 읽음 {{count}}', '{{label}}, {{count}} unread'],
   },
   tabs: {
     Home: ['홈', 'Home'],
