@@ -23,11 +23,10 @@ export const addressOf = (route, params) =>
 
 /** What a stop may do on `page`. Controls are named by their string's key. */
 export function handsOn(page, language, inspect) {
-  const t = (key, values = {}) =>
-    key
-      .split('.')
-      .reduce((group, name) => group[name], strings)
-      [LANGUAGES.indexOf(language)].replace(/{{(\w+)}}/g, (_, name) => values[name] ?? '');
+  function t(key, values) {
+    const wordings = key.split('.').reduce((group, name) => group[name], strings);
+    return wordings[LANGUAGES.indexOf(language)].replace(/{{(\w+)}}/g, (_, name) => values[name]);
+  }
 
   const find = (role, key, values) => page.getByRole(role, { name: t(key, values) }).last();
   const press = (key, values) =>

@@ -1,11 +1,6 @@
 // People and deals that fill every screen, with names near the longest allowed.
 import { categoryById } from '../../services/api/src/catalogue/index.js';
-import {
-  MAPO,
-  MOVE_IN_CLEANING,
-  sampleAnswers,
-  SEOUL,
-} from '../../services/api/test/cast.js';
+import { MAPO, MOVE_IN_CLEANING, sampleAnswers, SEOUL } from '../../services/api/test/cast.js';
 
 export const MOVING = 'moving.home';
 export const CUSTOMER_NAME = '남궁하늘별님구름햇님보다사랑스러우리 Alexandria';

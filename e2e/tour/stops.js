@@ -40,7 +40,10 @@ async function startRequest({ page, language, find, press, see }) {
   const nameOf = (id) => categoryById.get(id)[language === 'ko' ? 'nameKo' : 'nameEn'];
   await page.getByRole('button', { name: nameOf('moving') }).click();
   await see('services');
-  await page.getByRole('radio', { name: nameOf(MOVING) }).first().click();
+  await page
+    .getByRole('radio', { name: nameOf(MOVING) })
+    .first()
+    .click();
   await press('common.next');
   await see('region, refused');
   await page.getByRole('combobox').first().selectOption('11');
