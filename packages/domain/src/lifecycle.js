@@ -130,9 +130,13 @@ export function whyNot(action, situation) {
   return move.quote ? quoteRefusal(move, situation) : null;
 }
 
-/** The actions open to someone in this situation: the buttons to show. */
+const hasEnded = (quote) => quote?.status === 'withdrawn' || quote?.status === 'declined';
+
+/** The buttons to show in this situation. A quote that has ended offers none, not even its request's. */
 export const availableActions = (situation) =>
-  Object.keys(LIFECYCLE).filter((action) => whyNot(action, situation) === null);
+  hasEnded(situation.quote)
+    ? []
+    : Object.keys(LIFECYCLE).filter((action) => whyNot(action, situation) === null);
 
 /** The statuses under each tab of a customer's request list. */
 export const REQUEST_TABS = {

@@ -28,6 +28,7 @@ test('each side gets the buttons of its situation', () => {
     ['customer', 'open', null, ['cancel']],
     ['customer', 'open', 'active', ['decline', 'hire', 'cancel']],
     ['customer', 'in_progress', 'hired', ['complete', 'cancel']],
+    ['customer', 'in_progress', 'declined', []],
     ['customer', 'completed', 'hired', []],
     ['pro', 'open', null, ['accept']],
     ['pro', 'open', 'active', ['revise', 'withdraw']],

@@ -18,9 +18,7 @@ function useNextStep({ request, acceptance, pro }, side, onRevise) {
   const { available, run } = useDealActions({ request, quote: acceptance, pro });
   const isHired = acceptance.status === 'hired';
 
-  // A customer may complete from any thread, but only the hired professional's should offer it.
-  const steps = isHired ? ['askToComplete', 'complete'] : ['hire'];
-  const action = steps.find((step) => available.includes(step));
+  const action = ['hire', 'askToComplete', 'complete'].find((step) => available.includes(step));
   if (action) return { label: t(`deal.${action}.label`), onPress: () => run(action) };
   if (available.includes('revise')) {
     return { label: t('room.revise'), variant: 'tinted', onPress: onRevise };
