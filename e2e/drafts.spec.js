@@ -56,6 +56,13 @@ test("the browser's back goes one step back, and loses nothing", async ({ server
     await expectStep(page, nth);
   }
   await expect(descriptionBox(page)).toHaveValue(DESCRIPTION);
+
+  // After a reload it leads to Home, where the draft waits at the same step.
+  await page.reload();
+  await expectStep(page, 5);
+  await page.goBack();
+  await button(page, '이어서 작성').click();
+  await expect(descriptionBox(page)).toHaveValue(DESCRIPTION);
 });
 
 test('starting another request asks before it replaces the draft', async ({ server, open }) => {

@@ -1,5 +1,6 @@
 // Who is signed in on this device: `{token, userId}`, or null.
 import { forgetLink } from '../device/links';
+import { onChangeElsewhere } from '../device/otherTabs';
 import { secrets } from '../device/secrets';
 import { accountStorage } from '../device/storage';
 
@@ -13,11 +14,30 @@ function publish(next) {
   listeners.forEach((listener) => listener());
 }
 
+const stored = async () => JSON.parse(await secrets.get(SECRET_KEY));
+
+/** Spares the session of an account that has signed in from another tab since. */
+async function forgetToken(userId) {
+  if ((await stored())?.userId === userId) await secrets.remove(SECRET_KEY);
+}
+
 async function leave(clean, userId) {
   if (!userId) return;
   publish(null);
-  await Promise.all([secrets.remove(SECRET_KEY), clean(accountStorage(userId))]);
+  await Promise.all([forgetToken(userId), clean(accountStorage(userId))]);
 }
+
+/** A browser has one account at a time, so its tabs sign in and out together. */
+async function followOtherTab() {
+  const [next, previous] = [await stored(), current];
+  if (next?.token === previous?.token) return;
+  if (previous) forgetLink();
+  publish(next);
+  // This tab may have stored its cache again just after the other one erased it.
+  if (previous) await accountStorage(previous.userId).remove('cache');
+}
+
+onChangeElsewhere(SECRET_KEY, followOtherTab);
 
 export const session = {
   current: () => current,
@@ -28,7 +48,7 @@ export const session = {
   },
 
   async restore() {
-    publish(JSON.parse(await secrets.get(SECRET_KEY)));
+    publish(await stored());
   },
 
   async start({ token, userId }) {

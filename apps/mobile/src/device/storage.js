@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onChangeElsewhere } from './otherTabs';
 
 function storageUnder(prefix) {
   return {
@@ -7,6 +8,7 @@ function storageUnder(prefix) {
     },
     set: (name, value) => AsyncStorage.setItem(prefix + name, JSON.stringify(value)),
     remove: (name) => AsyncStorage.removeItem(prefix + name),
+    watch: (name, listener) => onChangeElsewhere(prefix + name, listener),
     async clear() {
       const keys = await AsyncStorage.getAllKeys();
       await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(prefix)));

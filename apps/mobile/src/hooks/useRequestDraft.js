@@ -26,10 +26,16 @@ function deskOf(queryClient) {
 
 const useDesk = () => deskOf(useQueryClient());
 
-/** The draft store's snapshot, with the `store` itself for changing it. */
+/** The draft store's outline, with the `store` itself for changing it. */
 export function useRequestDraft() {
   const { store } = useDesk();
-  return { ...useSyncExternalStore(store.subscribe, store.snapshot), store };
+  return { ...useSyncExternalStore(store.subscribe, store.outline), store };
+}
+
+/** The description as typed. Only the box that shows it is drawn again at each key. */
+export function useDraftDescription() {
+  const { store } = useDesk();
+  return useSyncExternalStore(store.subscribe, () => store.snapshot().draft?.description ?? '');
 }
 
 /** Adds, retries and removes the draft's photos. Those cut off by the network resume with it. */

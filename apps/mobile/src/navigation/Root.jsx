@@ -42,7 +42,7 @@ export default function Root() {
     );
   }
   return (
-    <AccountQueries key={session.userId} userId={session.userId}>
+    <AccountQueries key={session.token} userId={session.userId}>
       <OverlayProvider>
         <SignedIn />
       </OverlayProvider>

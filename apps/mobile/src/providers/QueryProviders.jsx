@@ -35,7 +35,7 @@ export function SignedOutQueries({ children }) {
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }
 
-/** One account's server data, restored from the device. Key it by `userId`. */
+/** One account's server data, restored from the device. Key it by the session. */
 export function AccountQueries({ userId, children }) {
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(() => storedCacheOf(userId));

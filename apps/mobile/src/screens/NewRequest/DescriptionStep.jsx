@@ -2,8 +2,13 @@ import { LIMITS } from '@ilson/domain';
 import { useTranslation } from 'react-i18next';
 import { Notice, TextField } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
+import { useDraftDescription } from '../../hooks/useRequestDraft';
 import DraftPhotos from './DraftPhotos';
 import StepTitle from './StepTitle';
+
+function DescriptionField(props) {
+  return <TextField value={useDraftDescription()} {...props} />;
+}
 
 export default function DescriptionStep({ form, photoActions, errorRef }) {
   const { t } = useTranslation();
@@ -16,14 +21,13 @@ export default function DescriptionStep({ form, photoActions, errorRef }) {
         hint={t('newRequest.description.hint')}
       />
       {subcategory.notice && <Notice message={format.label(subcategory.notice)} />}
-      <TextField
+      <DescriptionField
         multiline
         counted
         label={t('newRequest.description.label')}
         placeholder={t('newRequest.description.placeholder')}
         limits={LIMITS.description}
-        value={draft.description}
-        onChangeText={(description) => form.set({ description })}
+        onChangeText={form.describe}
         error={problems.description === 'too_long' ? 'too_long' : errors.description}
       />
       <DraftPhotos

@@ -120,6 +120,10 @@ export function useRequestForm() {
     /** A refusal of the post that belongs to no field. */
     refusal: refusedField ? null : refusal,
     set: (values) => change((current) => ({ ...current, ...values })),
+    describe(description) {
+      if (refusal) forgetRefusal();
+      store.describe(description);
+    },
     answer: useCallback(
       (key, answer) => change((current) => withAnswer(current, key, answer)),
       [change],
