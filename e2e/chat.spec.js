@@ -107,6 +107,8 @@ test('the pinned step takes a deal from its quote to its review', async ({ serve
     await answer(page, step);
     await expect(message(...news)).toBeVisible();
   }
+  // What the room has shown is no longer news.
+  await expect.poll(async () => (await customer.get('/me/badges')).unreadNotifications).toBe(0);
   await button(room, '후기 쓰기').click();
   await expect(room).toHaveURL(/\/review$/);
 });

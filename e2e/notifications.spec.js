@@ -13,10 +13,11 @@ test('each notification opens its subject, in its mode, and is then read', async
     stars: 5,
     text: '아주 꼼꼼하게 해 주셨어요.',
   });
+  await customer.hire(await pro.accept(await customer.postRequest()));
   const line = await customer.connect();
   for (const text of ['고맙습니다', '또 부탁드려요']) await line.say(threadId, text);
   const page = await open(pro, '/app/');
-  await button(page, '알림, 안 읽음 5').click();
+  await button(page, '알림, 안 읽음 6').click();
 
   for (const [title, path] of [
     ['새 메시지가 왔어요', `/app/chats/${threadId}`],
@@ -30,6 +31,8 @@ test('each notification opens its subject, in its mode, and is then read', async
     await expect(item(page, title)).not.toHaveAccessibleName(/안 읽음$/);
   }
 
+  // The first job's screens showed its other news too, which leaves the second hire.
+  await expect(page.getByRole('img', { name: '안 읽음' })).toHaveCount(1);
   await button(page, '모두 읽음').click();
   await expect(page.getByRole('img', { name: '안 읽음' })).toHaveCount(0);
   await button(page, '뒤로').click();

@@ -1,6 +1,7 @@
 import { composer, message, messages, openRoom, send, storedTexts } from './support/chat.js';
 import { expect, pickPhotos, test } from './support/index.js';
-import { button, shown, tab, textbox } from './support/locators.js';
+import { answer, button, shown, tab, textbox } from './support/locators.js';
+import { chooseService, CLEANING } from './support/requestForm.js';
 
 const offlineBanner = (page) => shown(page, '오프라인이에요');
 
@@ -23,8 +24,17 @@ async function breakCalls(page, how) {
   return () => (isBroken = false);
 }
 
+async function signIn(page, { phone }) {
+  await textbox(page, '휴대폰 번호').fill(phone);
+  await button(page, '인증번호 받기').click();
+  await page
+    .getByRole('textbox', { name: /인증번호/ })
+    .first()
+    .fill('000000');
+}
+
 test('check 12: offline message', async ({ server, open }) => {
-  const { customer, pro, threadId } = await server.deal();
+  const { customer, pro, request, threadId } = await server.deal();
   const page = await openRoom(open, customer, threadId);
   const proRoom = await openRoom(open, pro, threadId);
 
@@ -34,6 +44,10 @@ test('check 12: offline message', async ({ server, open }) => {
   await expect(button(page, '재전송')).toBeVisible();
   await expect(button(page, '고용하기')).toBeDisabled();
   await send(proRoom, '그동안 온 말');
+  // The request was never opened here, but its list holds what it says.
+  await button(page, /35만 원/).click();
+  await expect(shown(page, request.description)).toBeVisible();
+  await button(page, '뒤로').click();
 
   await page.context().setOffline(false);
   await expect(message(page, '그동안 온 말')).toBeVisible();
@@ -123,14 +137,6 @@ test("an expired token keeps the account's unsent work, and shows it to nobody e
   const { customer, threadId } = await server.deal();
   const stranger = await server.customer('다른 사람');
   const page = await openRoom(open, customer, threadId);
-  async function signIn({ phone }) {
-    await textbox(page, '휴대폰 번호').fill(phone);
-    await button(page, '인증번호 받기').click();
-    await page
-      .getByRole('textbox', { name: /인증번호/ })
-      .first()
-      .fill('000000');
-  }
   await page.context().setOffline(true);
   await expect(offlineBanner(page)).toBeVisible();
   await send(page, '나만 볼 말');
@@ -138,7 +144,7 @@ test("an expired token keeps the account's unsent work, and shows it to nobody e
   await customer.post('/auth/sign-out');
   await page.context().setOffline(false);
 
-  await signIn(stranger);
+  await signIn(page, stranger);
   await button(page, '돌아가기').click();
   await tab(page, '채팅').click();
   await expect(shown(page, '아직 채팅이 없어요')).toBeVisible();
@@ -150,9 +156,48 @@ test("an expired token keeps the account's unsent work, and shows it to nobody e
 
   const { token } = JSON.parse(await page.evaluate(() => localStorage.getItem('ilson.session')));
   await page.request.post('/auth/sign-out', { headers: { authorization: `Bearer ${token}` } });
-  await signIn(customer);
+  await signIn(page, customer);
   await page.getByRole('button', { name: /보내지 못한 메시지가 있어요/ }).click();
   await expect(composer(page)).toHaveValue('쓰던 말');
   await button(page, '재전송').click();
   await expect(message(page, '전송됨')).toBeVisible();
+});
+
+test('two tabs share one outbox, one draft and one account', async ({ server, open }) => {
+  const { customer, threadId } = await server.deal();
+  const first = await openRoom(open, customer, threadId);
+  const context = first.context();
+  const second = await context.newPage();
+  await second.goto(first.url());
+  await expect(messages(second)).toBeVisible();
+
+  await context.setOffline(true);
+  for (const [page, text] of [
+    [first, '첫 탭의 말'],
+    [second, '둘째 탭의 말'],
+  ]) {
+    await expect(offlineBanner(page)).toBeVisible();
+    await send(page, text);
+    await expect(message(page, text)).toBeVisible();
+  }
+  await context.setOffline(false);
+  await first.reload();
+  await button(first, '재전송').first().click();
+  await expect(button(second, '재전송')).toBeHidden();
+  await expect.poll(() => storedTexts(customer, threadId)).toEqual(['첫 탭의 말', '둘째 탭의 말']);
+
+  for (const page of [first, second]) await button(page, '뒤로').click();
+  await chooseService(first, CLEANING);
+  await expect(button(second, '이어서 작성')).toBeVisible();
+
+  // Offline, so that the second tab cannot hear of it from the server.
+  await context.setOffline(true);
+  await tab(second, '설정').click();
+  await button(second, '로그아웃').click();
+  await answer(second, '지우고 로그아웃');
+  await expect(textbox(first, '휴대폰 번호')).toBeVisible();
+  await context.setOffline(false);
+  await signIn(first, await server.customer('다른 사람'));
+  await expect(shown(second, '진행 중인 요청이 없어요')).toBeVisible();
+  expect(await second.evaluate(() => Object.keys(localStorage).join())).not.toContain(customer.id);
 });

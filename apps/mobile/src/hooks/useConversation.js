@@ -1,21 +1,19 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { cursorOf } from '../chat/merge';
-import { isInForeground, onForegroundChange } from '../device/foreground';
+import { useIsOnScreen } from './useIsOnScreen';
 import { useLive } from './useLive';
 
 /** A thread's messages, kept current. They count as read only while the room is on screen. */
 export function useConversation(threadId) {
   const conversation = useLive().chat.conversation(threadId);
   const state = useSyncExternalStore(conversation.subscribe, conversation.get);
-  const isFocused = useIsFocused();
-  const isVisible = useSyncExternalStore(onForegroundChange, isInForeground);
+  const isOnScreen = useIsOnScreen();
   const cursor = cursorOf(state.messages);
 
   useEffect(() => conversation.watch(), [conversation]);
   useEffect(() => {
-    if (isFocused && isVisible) conversation.markRead();
-  }, [conversation, cursor, isFocused, isVisible]);
+    if (isOnScreen) conversation.markRead();
+  }, [conversation, cursor, isOnScreen]);
 
   return { ...state, catchUp: conversation.catchUp, loadOlder: conversation.loadOlder };
 }

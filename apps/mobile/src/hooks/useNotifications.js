@@ -25,7 +25,8 @@ export function linkOf({ id, type, subjectId, mode }) {
   return { path, mode, notificationId: id };
 }
 
-export const useNotifications = () => usePagedQuery(keys.notifications(), fetchNotifications);
+export const useNotifications = (options) =>
+  usePagedQuery(keys.notifications(), fetchNotifications, options);
 
 /** Returns `markRead(ids?)`. The list changes at once; the server hears when it can. */
 export function useMarkNotificationsRead() {

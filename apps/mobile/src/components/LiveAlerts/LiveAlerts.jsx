@@ -7,6 +7,7 @@ import { isInForeground } from '../../device/foreground';
 import { useMe } from '../../hooks/useAccount';
 import { useMessagePreview } from '../../hooks/useMessagePreview';
 import { linkOf, pathTo, useDescribeNotification, useOpenLink } from '../../hooks/useNotifications';
+import { isSameNews } from '../../hooks/useSeenNews';
 import { useServerEvent } from '../../hooks/useServerEvent';
 import Banner from './Banner';
 
@@ -50,7 +51,7 @@ export default function LiveAlerts() {
   useServerEvent('message.read', ({ threadId, userId }) => userId === me.id && withdraw(threadId));
 
   useServerEvent('notification.new', (notification) => {
-    const { type, subjectId, mode, params, createdAt } = notification;
+    const { type, subjectId, mode, params } = notification;
     const route = navigation.getCurrentRoute();
     const message = type === 'message' && latestMessages.current.get(subjectId);
     const words = message
@@ -58,8 +59,7 @@ export default function LiveAlerts() {
       : describe(notification);
     // An open room may have shown the same news, as a system message of the same instant.
     const inRoom = route.name === 'ChatRoom' && latestMessages.current.get(route.params.threadId);
-    const isOnScreen =
-      shows(route, notification) || (inRoom?.event === type && inRoom.sentAt === createdAt);
+    const isOnScreen = shows(route, notification) || isSameNews(notification, inRoom);
     announce(NOTIFICATIONS[type]?.alert ?? 'other', isOnScreen, {
       ...words,
       link: linkOf(notification),

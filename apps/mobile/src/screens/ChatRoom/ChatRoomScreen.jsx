@@ -4,6 +4,7 @@ import { Avatar, Header, Loaded, Notice, Screen, Touchable } from '../../compone
 import { useEnterMode, useMe } from '../../hooks/useAccount';
 import { useConversation } from '../../hooks/useConversation';
 import { useFormat } from '../../hooks/useFormat';
+import { isSameNews, useSeenNews } from '../../hooks/useSeenNews';
 import { sidesOf, useThread } from '../../hooks/useThreads';
 import styles from './ChatRoomScreen.styles';
 import Composer from './Composer/Composer';
@@ -20,6 +21,11 @@ function Room({ thread, conversation, navigation }) {
   const list = useRef(null);
   const [isCustomerShown, setIsCustomerShown] = useState(false);
   useEnterMode(side);
+  useSeenNews(
+    (news) =>
+      news.subjectId === thread.requestId &&
+      conversation.messages.some((message) => isSameNews(news, message)),
+  );
 
   const openProfile = () =>
     side === 'pro'

@@ -2,9 +2,11 @@ import { isFinalRefusal } from '@ilson/domain';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Body, Header, IconButton, Loaded, Screen } from '../../components';
+import RequestFacts from '../../components/RequestFacts/RequestFacts';
 import { useEnterMode, useMe } from '../../hooks/useAccount';
 import { useDropFromFeed } from '../../hooks/useFeed';
 import { useListedRequest, useRequest } from '../../hooks/useRequest';
+import { isCurrent, useSeenNews } from '../../hooks/useSeenNews';
 import CustomerView from './CustomerView';
 import ProView from './ProView';
 import Summary from './Summary';
@@ -22,7 +24,10 @@ export default function RequestDetailScreen({ navigation, route }) {
   const known = query.data ?? (isRefused ? undefined : listed);
   const role = known && (known.customerId === me.id ? 'customer' : 'pro');
   const RoleView = VIEWS[role];
+  // A feed card holds only part of its request, and counts the photos that it leaves out.
+  const showsListedFacts = query.isPaused && known && known.photoCount === undefined;
   useEnterMode(role);
+  useSeenNews(({ subjectId }) => subjectId === requestId && isCurrent(query));
 
   useEffect(() => {
     if (isRefused) dropFromFeed(requestId);
@@ -50,6 +55,7 @@ export default function RequestDetailScreen({ navigation, route }) {
       ) : (
         <Body>
           {known && <Summary request={known} />}
+          {showsListedFacts && <RequestFacts request={known} />}
           <Loaded query={query} />
         </Body>
       )}

@@ -57,6 +57,7 @@ function show(role, acceptances) {
   });
   queryClient.setQueryData(keys.me(), { id: role, lastMode: role, modes: [role] });
   queryClient.setQueryData(keys.myProProfile(), { verification: 'approved' });
+  queryClient.setQueryData(keys.badges(), { unreadNotifications: 0 });
   queryClient.setQueryData(keys.catalogue(), [SERVICE]);
   queryClient.setQueryData(keys.request(request.id), request);
   render(

@@ -1,7 +1,9 @@
+import { NOTIFICATIONS } from '@ilson/domain';
 import { useTranslation } from 'react-i18next';
 import { Body, Card, EmptyState, Header, Loaded, Screen } from '../../components';
 import CertificateFacts from '../../components/CertificateFacts/CertificateFacts';
 import { useEnterMode, useMe } from '../../hooks/useAccount';
+import { isCurrent, useSeenNews } from '../../hooks/useSeenNews';
 import { useMyVerification } from '../../hooks/useVerification';
 import StatusNotice from './StatusNotice';
 import VerificationForm from './VerificationForm';
@@ -25,6 +27,7 @@ export default function VerificationScreen({ navigation }) {
   const query = useMyVerification();
   const hasProfile = useMe().modes.includes('pro');
   useEnterMode('pro');
+  useSeenNews(({ type }) => NOTIFICATIONS[type]?.subject === 'verification' && isCurrent(query));
 
   return (
     <Screen header={<Header title={t('verification.title')} />}>
