@@ -17,3 +17,9 @@ export function useCatalogueSearch(query) {
   const asked = (settled.trim() && query.trim() ? settled : query).trim();
   return useMemo(() => (asked ? searchOver(items)(asked) : []), [items, asked]);
 }
+
+/** Returns `prepare()`, which builds the index while the keyboard opens, ahead of the first key. */
+export function usePrepareSearch() {
+  const { items } = useCatalogue();
+  return () => setTimeout(() => searchOver(items));
+}

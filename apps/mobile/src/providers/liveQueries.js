@@ -6,6 +6,9 @@ import { keys, keysTouchedByRequest } from '../hooks/keys';
 // One action sends several events. Those that arrive together cost one refetch.
 const GATHER_MS = 50;
 
+// Time for an open room to mark a message read, so that the counts are fetched once and don't blink.
+const READING_MS = 400;
+
 // The feed never moves under a finger, chat catches up by itself, and the rest hardly changes.
 const LEFT_ALONE = [keys.feed(), keys.messages(), keys.catalogue(), keys.health()].flat();
 
@@ -25,6 +28,7 @@ export function followEvents({ connection, queryClient, userId }) {
   const cache = queryClient.getQueryCache();
   const stale = new Set();
   let timer = null;
+  let countsTimer = null;
 
   async function refetchStale() {
     timer = null;
@@ -51,6 +55,13 @@ export function followEvents({ connection, queryClient, userId }) {
     refreshWhere((query) => queryKeys.some((queryKey) => matchQuery({ queryKey }, query)));
 
   const refreshAll = () => refreshWhere(({ queryKey }) => !LEFT_ALONE.includes(queryKey[0]));
+
+  function refreshCounts() {
+    countsTimer ??= setTimeout(() => {
+      countsTimer = null;
+      refresh(keys.badges(), keys.notifications());
+    }, READING_MS);
+  }
 
   /** Edits the chat lists in place, which spares a weak signal a refetch for every message. */
   function editThreadLists(threadId, edit) {
@@ -83,13 +94,13 @@ export function followEvents({ connection, queryClient, userId }) {
 
     'message.new'(message) {
       editThreadLists(message.threadId, (pages) => withMessage(pages, message, userId));
-      if (message.senderId !== userId) refresh(keys.badges());
+      if (message.senderId !== userId) refreshCounts();
     },
 
     'message.read'(marker) {
       if (marker.userId !== userId) return;
       editThreadLists(marker.threadId, (pages) => withOwnReadMarker(pages, marker));
-      refresh(keys.badges(), keys.notifications());
+      refreshCounts();
     },
 
     // A quote's note is hidden with its message, wherever it shows.
@@ -97,6 +108,7 @@ export function followEvents({ connection, queryClient, userId }) {
       refresh(keys.threads(), keys.thread(), keys.request(), keys.jobs(), keys.badges()),
 
     'notification.new'({ type, subjectId }) {
+      if (type === 'message') return refreshCounts();
       refresh(keys.notifications(), keys.badges());
       if (type === 'review_received') refresh(...keysTouchedByRequest(subjectId));
       if (CHANGES_STANDING.includes(type)) refresh(...ownStanding);
@@ -109,6 +121,7 @@ export function followEvents({ connection, queryClient, userId }) {
     stop() {
       stops.forEach((stop) => stop());
       clearTimeout(timer);
+      clearTimeout(countsTimer);
     },
   };
 }

@@ -73,3 +73,15 @@ test('the chat list follows messages by itself, and asks the server only after a
   await settle();
   expect(fetchList).toHaveBeenCalledTimes(2);
 });
+
+test('a message read in its room costs one fetch of the counts', async () => {
+  const fetchBadges = show(keys.badges(), () => ({}));
+  await settle();
+  fetchBadges.mockClear();
+  socket.emit('message.new', { threadId: 'a', seq: 2, senderId: 'jun' });
+  socket.emit('notification.new', { type: 'message', subjectId: 'a' });
+  await jest.advanceTimersByTimeAsync(200);
+  socket.emit('message.read', { threadId: 'a', userId: 'mina', upTo: 2 });
+  await settle();
+  expect(fetchBadges).toHaveBeenCalledTimes(1);
+});

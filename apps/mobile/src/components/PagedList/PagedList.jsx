@@ -6,6 +6,9 @@ import { IsInGutter } from '../Screen/gutter';
 import Skeleton from '../Skeleton/Skeleton';
 import styles from './PagedList.styles';
 
+// About one screenful of cards comes first; the defaults suit rows a third as tall.
+const CARDS_AT_ONCE = 5;
+
 const idOf = (item) => item.id;
 
 /** A virtualised list over a `usePagedQuery`, with every state it can be in. Takes FlatList's props. */
@@ -35,6 +38,8 @@ export default function PagedList({ query, empty, header, contentStyle, onRefres
           tabIndex={0}
           data={items}
           keyExtractor={idOf}
+          initialNumToRender={CARDS_AT_ONCE}
+          maxToRenderPerBatch={CARDS_AT_ONCE}
           ListHeaderComponent={header}
           ListEmptyComponent={empty}
           ListFooterComponent={

@@ -2,7 +2,7 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useCatalogue } from '../../hooks/useCatalogue';
-import { useCatalogueSearch } from '../../hooks/useCatalogueSearch';
+import { useCatalogueSearch, usePrepareSearch } from '../../hooks/useCatalogueSearch';
 import { useFormat } from '../../hooks/useFormat';
 import Card from '../Card/Card';
 import IconButton from '../IconButton/IconButton';
@@ -36,6 +36,8 @@ export default function ServiceFinder({ onChoose, frame = (box) => box, children
   const [query, setQuery] = useState('');
   const found = useCatalogueSearch(query).slice(0, MOST_RESULTS);
 
+  const prepare = usePrepareSearch();
+
   const box = (
     <TextField
       role="searchbox"
@@ -43,6 +45,7 @@ export default function ServiceFinder({ onChoose, frame = (box) => box, children
       aria-label={t('serviceSearch.label')}
       placeholder={t('serviceSearch.placeholder')}
       value={query}
+      onFocus={prepare}
       onChangeText={setQuery}
       onSubmitEditing={Keyboard.dismiss}
       enterKeyHint="search"

@@ -36,6 +36,7 @@ export default function TextField({
   icon,
   suffix,
   trailing,
+  onFocus,
   onBlur,
   ...input
 }) {
@@ -50,7 +51,10 @@ export default function TextField({
           aria-invalid={invalid}
           placeholderTextColor={colors.muted}
           style={[styles.input, input.multiline && styles.multiline]}
-          onFocus={() => setIsFocused(true)}
+          onFocus={() => {
+            setIsFocused(true);
+            onFocus?.();
+          }}
           onBlur={() => {
             setIsFocused(false);
             onBlur?.();
