@@ -85,7 +85,7 @@ test('check 10: cancelling', async ({ server, open }) => {
   await expect(page.getByRole('button', { name: /취소됨.*입주·이사 청소/ })).toBeVisible();
 
   expect(await pro.feedIds()).toEqual([]);
-  await feed.reload();
+  await tab(feed, '새 요청').click();
   await expect(feed.getByText(/요청이 없어요/)).toBeVisible();
   await expect(feed.getByRole('button', { name: /마포구/ })).toBeHidden();
 });

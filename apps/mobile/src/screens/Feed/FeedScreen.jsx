@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, EmptyState, IconButton, PagedList, Screen, TabHeader } from '../../components';
@@ -26,6 +26,10 @@ export default function FeedScreen({ navigation }) {
   });
   const listRef = useRef();
   useScrollToTop(listRef);
+
+  // A finger on the tab is not on the list, so closed requests can go. A browser cannot pull it.
+  const { refetch } = list;
+  useEffect(() => navigation.addListener('tabPress', () => refetch()), [navigation, refetch]);
 
   const dismiss = useCallback(
     (card) => {

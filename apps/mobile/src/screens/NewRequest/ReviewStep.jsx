@@ -39,9 +39,9 @@ function Outlook({ request }) {
 }
 
 /** One step's answers. A `summary` sits under its name, and `children` below the Edit link. */
-function Part({ form, step, summary, children }) {
+function Part({ form, step, name, summary, children }) {
   const { t } = useTranslation();
-  const part = t(`newRequest.steps.${step}`);
+  const part = name ?? t(`newRequest.steps.${step}`);
   const error = problemOfStep(form.problems, step);
   return (
     <Field error={error} limits={step === 'description' ? LIMITS.description : undefined}>
@@ -85,6 +85,7 @@ export default function ReviewStep({ form }) {
           <Part
             form={form}
             step="region"
+            name={subcategory.place === 'route' ? t('facts.origin') : undefined}
             summary={hasPlace ? format.region(request.regionCode) : '–'}
           />
           <Part form={form} step="schedule" summary={hasDays ? format.schedule(request) : '–'} />
