@@ -3,11 +3,11 @@
 import { Worker } from 'node:worker_threads';
 
 const THREAD = new URL('checkpointThread.js', import.meta.url);
-const DELAY_MS = 100;
+const DELAY_MS = 250;
 
 // The log starts over only when all of it has been copied, which the thread never achieves while
 // writes keep coming. At this length the writer copies the little that is left.
-const MAX_LOG_PAGES = 16_000;
+const MAX_LOG_PAGES = 32_000;
 
 /** @returns `{request, stop}`. Call `request` after each commit on `handle`. */
 export function checkpointInBackground(handle) {

@@ -9,6 +9,9 @@ import { migrate } from './migrate.js';
 import { rowReader } from './rows.js';
 
 const MAX_BATCH_SIZE = 256;
+// A request reaches its write a turn after it is read, and waiting for those behind it halves the
+// syncs. An idle turn takes microseconds.
+const TURNS_BEFORE_COMMIT = 3;
 const PAGE_CACHE_KB = 48_000;
 const STORAGE_FAULT = /^SQLITE_(BUSY|FULL|IOERR|READONLY|CANTOPEN)/;
 
@@ -55,16 +58,16 @@ function connect(file) {
 }
 
 /**
- * Gathers the work that arrives in one turn of the event loop, to share one transaction.
+ * Gathers the work that arrives within some `turns` of the event loop, to share one transaction.
  * @param runTogether takes the works, and resolves to their outcomes as `Promise.allSettled` does
  */
-function createQueue(runTogether) {
+function createQueue(turns, runTogether) {
   const waiting = [];
   let draining = null;
 
   async function drain() {
     while (waiting.length > 0) {
-      await nextTurn();
+      for (let turn = 0; turn < turns; turn++) await nextTurn();
       const batch = waiting.splice(0, MAX_BATCH_SIZE);
       try {
         const outcomes = await runTogether(batch.map(({ work }) => work));
@@ -130,8 +133,8 @@ export async function openSqlite(file) {
   );
   const checkpoints = checkpointInBackground(handle);
   const inTurn = pLimit(1);
-  const reads = createQueue((works) => inTurn(readTogether, connection, works));
-  const writes = createQueue((works) =>
+  const reads = createQueue(1, (works) => inTurn(readTogether, connection, works));
+  const writes = createQueue(TURNS_BEFORE_COMMIT, (works) =>
     inTurn(writeTogether, connection, works).finally(checkpoints.request),
   );
 
