@@ -9,9 +9,7 @@ import { migrate } from './migrate.js';
 import { rowReader } from './rows.js';
 
 const MAX_BATCH_SIZE = 256;
-// A request reaches its write a turn after it is read, and waiting for those behind it halves the
-// syncs. An idle turn takes microseconds.
-const TURNS_BEFORE_COMMIT = 3;
+const GATHERING = { maxTurns: 3, maxMs: 8 };
 const PAGE_CACHE_KB = 48_000;
 const STORAGE_FAULT = /^SQLITE_(BUSY|FULL|IOERR|READONLY|CANTOPEN)/;
 
@@ -58,16 +56,16 @@ function connect(file) {
 }
 
 /**
- * Gathers the work that arrives within some `turns` of the event loop, to share one transaction.
+ * Lets the work that arrives while `gather()` waits share one transaction.
  * @param runTogether takes the works, and resolves to their outcomes as `Promise.allSettled` does
  */
-function createQueue(turns, runTogether) {
+function createQueue(gather, runTogether) {
   const waiting = [];
   let draining = null;
 
   async function drain() {
     while (waiting.length > 0) {
-      for (let turn = 0; turn < turns; turn++) await nextTurn();
+      await gather();
       const batch = waiting.splice(0, MAX_BATCH_SIZE);
       try {
         const outcomes = await runTogether(batch.map(({ work }) => work));
@@ -88,6 +86,14 @@ function createQueue(turns, runTogether) {
     });
 
   return { add, drained: () => draining };
+}
+
+/** Waiting for the requests just behind halves the syncs. An idle turn takes microseconds. */
+async function gatherWrites() {
+  const deadline = performance.now() + GATHERING.maxMs;
+  for (let turn = 0; turn < GATHERING.maxTurns && performance.now() < deadline; turn++) {
+    await nextTurn();
+  }
 }
 
 /**
@@ -133,8 +139,8 @@ export async function openSqlite(file) {
   );
   const checkpoints = checkpointInBackground(handle);
   const inTurn = pLimit(1);
-  const reads = createQueue(1, (works) => inTurn(readTogether, connection, works));
-  const writes = createQueue(TURNS_BEFORE_COMMIT, (works) =>
+  const reads = createQueue(nextTurn, (works) => inTurn(readTogether, connection, works));
+  const writes = createQueue(gatherWrites, (works) =>
     inTurn(writeTogether, connection, works).finally(checkpoints.request),
   );
 

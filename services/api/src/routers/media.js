@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import fastifyMultipart from '@fastify/multipart';
 import { LIMITS, Refusal } from '@ilson/domain';
 import * as z from 'zod';
@@ -29,11 +30,22 @@ function refuseUnreadable(error) {
   throw refusalAtFile(error.statusCode === 413 ? 'too_large' : 'invalid');
 }
 
+/** Takes a chunk for each turn of the event loop. Megabytes at a time would hold up chat. */
+async function readGently(stream, maxBytes) {
+  const bytes = Buffer.allocUnsafe(maxBytes);
+  let length = 0;
+  for await (const chunk of stream) {
+    length += chunk.copy(bytes, length);
+    await nextTurn();
+  }
+  return bytes.subarray(0, length);
+}
+
 async function readUpload(request) {
   const part = request.isMultipart() && (await request.file().catch(refuseUnreadable));
   if (part?.fieldname !== 'file') throw refusalAtFile('required');
-  const bytes = await part.toBuffer().catch(refuseUnreadable);
-  // toBuffer misses the cut when the limit falls between two chunks.
+  const maxBytes = Math.min(request.headers['content-length'] ?? Infinity, LIMITS.photoBytes);
+  const bytes = await readGently(part.file, maxBytes).catch(refuseUnreadable);
   if (part.file.truncated) throw refusalAtFile('too_large');
   return bytes;
 }
