@@ -26,7 +26,7 @@ test('both sides talk live, and a message counts as read only in the room', asyn
   await send(room, '토요일 가능할까요?');
   await expect(message(room, '전송됨')).toBeVisible();
   await expect(message(secondPhone, '토요일 가능할까요?')).toBeVisible();
-  await expect(tab(proPage, '채팅')).toHaveAccessibleName('채팅, 안 읽음 1');
+  await expect(tab(proPage, '채팅')).toHaveAccessibleName('채팅, 1 개 안 읽음');
   await expect(message(room, '읽음')).toBeHidden();
 
   await proPage.getByRole('button', { name: /토요일 가능할까요\?.*안 읽음 1개/ }).click();

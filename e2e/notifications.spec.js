@@ -17,7 +17,7 @@ test('each notification opens its subject, in its mode, and is then read', async
   const line = await customer.connect();
   for (const text of ['고맙습니다', '또 부탁드려요']) await line.say(threadId, text);
   const page = await open(pro, '/app/');
-  await button(page, '알림, 안 읽음 6').click();
+  await button(page, '알림, 6 개 안 읽음').click();
 
   for (const [title, path] of [
     ['새 메시지가 왔어요', `/app/chats/${threadId}`],
@@ -66,7 +66,7 @@ test('a toggle silences the alert and not the list', async ({ server, open }) =>
   await pro.patch('/me', { alerts: { messages: false } });
   const page = await openLive(open, pro, '/app/');
   await (await customer.connect()).say(threadId, '조용히 오는 말');
-  await expect(button(page, '알림, 안 읽음 1')).toBeVisible();
+  await expect(button(page, '알림, 1 개 안 읽음')).toBeVisible();
   expect(await alertBanner(page).count()).toBe(0);
 
   const request = await customer.postRequest();

@@ -33,9 +33,10 @@ async function postContested(server, { customer, pro }) {
   return { request, threadId };
 }
 
-async function fillQueues(server, { customer, pro }) {
+async function fillQueues(server, { customer, pro, request }) {
   await customer.post('/support-inquiries', { subject: QUESTION, body: NOTE });
   await customer.report('user', pro.id);
+  await pro.report('request', request.id);
   await server.suspend(await server.customer(CUSTOMER_NAME));
 }
 
@@ -46,7 +47,7 @@ export async function setScene(server) {
     subcategoryIds: [MOVE_IN_CLEANING, MOVING],
     regionCodes: [SEOUL, '41135'],
   });
-  const applicant = await server.pro({ verified: false });
+  const applicant = await server.pro({ verified: false, subcategoryIds: [MOVING] });
   for (const person of [pro, applicant]) await person.patch('/me', { lastMode: 'pro' });
 
   const people = { customer, pro };
@@ -57,7 +58,7 @@ export async function setScene(server) {
   });
   const cancelled = await server.deal('quoted', people);
   await customer.post(`/requests/${cancelled.request.id}/cancel`);
-  await fillQueues(server, people);
+  await fillQueues(server, cancelled);
 
   const postMove = async (destination) =>
     customer.postRequest({

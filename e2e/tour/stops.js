@@ -104,6 +104,17 @@ async function filterFeed({ press, peek, seeOverlay }) {
   await seeOverlay('dates');
 }
 
+async function writeQuote({ find, press, see }) {
+  await press('quoteSheet.send');
+  await expect(find('textbox', 'quoteSheet.note')).toBeVisible();
+  await see('quote');
+  await find('textbox', 'quoteSheet.note').fill(QUESTION);
+  await press('common.close');
+  await expect(find('button', 'quoteSheet.keep')).toBeVisible();
+  await see('discard');
+  await press('quoteSheet.discard');
+}
+
 async function editProfile({ find, peek }) {
   await peek('proProfileEdit.chooseServices');
   await peek('proProfileEdit.chooseRegions');
@@ -128,6 +139,7 @@ async function moderate({ page, peek, seeTabs }, { applicant }) {
   await peek('operator.reject');
   await seeTabs('operator.tabs.reports');
   await peek('operator.suspend.label');
+  await peek('operator.hide.label');
   await peek('operator.dismiss.label');
   await seeTabs('operator.tabs.suspended');
   await peek('operator.reinstate.label');
@@ -163,7 +175,7 @@ export const STOPS = {
   ],
   pro: [
     { route: 'Feed', explore: filterFeed },
-    detail('unquoted', ({ peek }) => peek('quoteSheet.send')),
+    detail('unquoted', writeQuote),
     detail('contested', async ({ peek }) => {
       await peek('quoteSheet.revise');
       await peek('deal.withdraw.label');
@@ -183,6 +195,10 @@ export const STOPS = {
       },
     },
   ],
-  applicant: [{ route: 'Feed' }, { route: 'Verification', explore: applyAsPro }],
+  applicant: [
+    { route: 'Feed' },
+    detail('unquoted', ({ peek }) => peek('quoteSheet.send')),
+    { route: 'Verification', explore: applyAsPro },
+  ],
   operator: [{ route: 'Operator', explore: moderate }],
 };

@@ -37,13 +37,11 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
             onPress={open}
             style={styles.tab}
           >
-            <View style={styles.icon}>
-              <Icon name={ICONS[name] + (isSelected ? '' : '-outline')} size={24} color={color} />
-              <CountBadge count={count} style={styles.badge} />
-            </View>
+            <Icon name={ICONS[name] + (isSelected ? '' : '-outline')} size={24} color={color} />
             <Text variant="tag" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
               {label}
             </Text>
+            <CountBadge count={count} style={styles.badge} />
           </Touchable>
         );
       })}

@@ -16,7 +16,5 @@ export default StyleSheet.create({
     gap: 2,
     paddingVertical: space.xs,
   },
-  // As wide as the tab, so that a long count has room beside the icon.
-  icon: { alignSelf: 'stretch', alignItems: 'center' },
-  badge: { position: 'absolute', top: -4, left: '50%', marginLeft: space.xs },
+  badge: { position: 'absolute', top: space.xs, left: '50%', marginLeft: space.xs },
 });

@@ -17,7 +17,8 @@ export default {
     formerUser: ['탈퇴한 사용자', 'Former user'],
     atLeast: ['최소 {{min}}자', 'at least {{min}}'],
     notifications: ['알림', 'Notifications'],
-    unread: ['{{label}}, 안 읽음 {{count}}', '{{label}}, {{count}} unread'],
+    // The count stands apart, so that the name holds the visible words in their order.
+    unread: ['{{label}}, {{count}} 개 안 읽음', '{{label}}, {{count}} unread'],
   },
   tabs: {
     Home: ['홈', 'Home'],
