@@ -4,7 +4,7 @@ import { keys } from './keys';
 import { usePagedQuery } from './usePagedQuery';
 import { useRefresh } from './useRefresh';
 
-const EMPTY_QUEUE_POLL_MS = 10_000;
+const EMPTY_QUEUE_POLL_MS = 5000;
 
 /** `queue` is verifications, reports, suspended or inquiries. */
 export const useOperatorQueue = (queue) =>
