@@ -20,7 +20,7 @@ const SUITES = {
   lint: () => run('npm', ['run', '--silent', 'lint']),
 
   async server() {
-    const files = ['packages', 'services', 'scripts']
+    const files = ['packages', 'services', 'scripts', 'bench']
       .flatMap(sourceFiles)
       .filter((file) => file.endsWith('.test.js'));
     const env = { TEST_POSTGRES_URL: await postgresUrl() };
