@@ -13,7 +13,8 @@ export default StyleSheet.create({
   content: { gap: space.md, padding: space.gutter, paddingTop: space.xl, paddingBottom: space.md },
   facts: { padding: space.md, borderRadius: radius.control, backgroundColor: colors.page },
   // A value too long to sit beside its label goes under it.
-  fact: { alignItems: 'baseline', columnGap: space.lg, rowGap: 0 },
+  fact: { alignItems: 'baseline' },
+  label: { marginRight: space.md },
   actions: { paddingHorizontal: space.gutter, paddingTop: space.sm, paddingBottom: space.gutter },
   // Side by side with the action on the right, or above the other where they do not fit.
   answers: { flexDirection: 'row-reverse' },

@@ -8,8 +8,8 @@ export default function Facts({ facts }) {
   return (
     <Stack gap="sm" style={styles.facts}>
       {facts.map(({ label, value, isKey }) => (
-        <Row key={label} spread wrap style={styles.fact}>
-          <Text variant="detail" color="soft">
+        <Row key={label} spread wrap gap="xs" style={styles.fact}>
+          <Text variant="detail" color="soft" style={styles.label}>
             {label}
           </Text>
           <Text

@@ -7,7 +7,7 @@ export default {
   },
   account: {
     title: ['내 정보', 'My details'],
-    edit: ['{{name}} {{phone}}, 내 정보 수정', '{{name}} {{phone}}, edit my details'],
+    edit: ['내 정보 수정', 'Edit my details'],
     photo: ['프로필 사진', 'Profile photo'],
     name: ['이름', 'Name'],
     nameHint: [

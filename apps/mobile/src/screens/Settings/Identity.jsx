@@ -24,10 +24,7 @@ export default function Identity() {
 
   return (
     <Card>
-      <Touchable
-        aria-label={t('account.edit', { name: me.displayName, phone: formatPhone(me.phone) })}
-        onPress={() => navigation.navigate('AccountEdit')}
-      >
+      <Touchable onPress={() => navigation.navigate('AccountEdit')}>
         <Row gap="md">
           <Avatar person={me} size={56} />
           <View style={layout.fill}>
@@ -38,7 +35,9 @@ export default function Identity() {
               {formatPhone(me.phone)}
             </Text>
           </View>
-          <Icon name="chevron-forward" size={18} color="muted" />
+          <View role="img" aria-label={t('account.edit')}>
+            <Icon name="chevron-forward" size={18} color="muted" />
+          </View>
         </Row>
       </Touchable>
       <Button

@@ -33,15 +33,20 @@ export function Price({ priceKrw, isBest }) {
   const format = useFormat();
   if (priceKrw === null) {
     return (
-      <CellText variant="tag" color="muted">
+      <CellText variant="tag" color="muted" style={styles.words}>
         {t('quotes.noPrice')}
       </CellText>
     );
   }
   const price = format.briefWon(priceKrw);
+  const isLong = price.length > SHORT_PRICE;
   return (
     <Figure isBest={isBest}>
-      <CellText variant={price.length > SHORT_PRICE ? 'tag' : 'label'} color={inkOf(isBest)}>
+      <CellText
+        variant={isLong ? 'tag' : 'label'}
+        style={isLong && styles.longPrice}
+        color={inkOf(isBest)}
+      >
         {price}
       </CellText>
       {isBest && (

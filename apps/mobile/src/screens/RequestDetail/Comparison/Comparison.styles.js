@@ -23,7 +23,6 @@ export default StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 2,
     paddingVertical: 6,
   },
   head: {
@@ -34,6 +33,8 @@ export default StyleSheet.create({
     paddingBottom: space.sm,
   },
   figure: { alignItems: 'center', maxWidth: '100%', paddingVertical: 2 },
+  words: { paddingHorizontal: space.xs },
+  longPrice: { letterSpacing: -0.6 },
   score: { gap: 1 },
   best: { minWidth: '84%', borderRadius: radius.small, backgroundColor: colors.primaryTint },
   notes: { padding: space.md },
