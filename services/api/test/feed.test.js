@@ -120,6 +120,24 @@ describeApi('the feed', (server) => {
     await assertRefused(pro.feedIds('limit=101'), 'too_big', 'limit');
   });
 
+  test('pages of any size merge many regions, newest first', async () => {
+    const regionCodes = [MAPO, GANGNAM, BUNDANG, HAEUNDAE];
+    const pro = await server.pro({ regionCodes });
+    const newestFirst = [];
+    for (const at of [0, 1, 2, 3, 0, 0, 2, 1, 1]) {
+      newestFirst.unshift((await customer.postRequest({ regionCode: regionCodes[at] })).id);
+    }
+    for (const limit of [1, 2, 3, 4, 20]) {
+      let page = await pro.get(`/feed?limit=${limit}`);
+      const seen = idsOf(page.items);
+      while (page.nextCursor) {
+        page = await pro.get(`/feed?limit=${limit}&cursor=${page.nextCursor}`);
+        seen.push(...idsOf(page.items));
+      }
+      assert.deepEqual(seen, newestFirst, `limit ${limit}`);
+    }
+  });
+
   test('a card holds the key answers, an excerpt and one photo', async () => {
     const pro = await server.pro({ subcategoryIds: ['moving.home'] });
     const photoKeys = [await customer.upload(), await customer.upload()];

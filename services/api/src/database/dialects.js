@@ -52,14 +52,26 @@ export const postgresDialect = {
 
   lock: (table) => (select) => select.forNoKeyUpdate(table),
 
-  // Given `in`, PostgreSQL would read every row of every value before it sorts.
-  firstAcross: ({ select, column, values, order, limit }) =>
-    postgresDialect.builder
-      .selectFrom(postgresDialect.list(values).as('wanted'))
-      .crossJoinLateral(
-        select.whereRef(column, '=', 'wanted.value').orderBy(order, 'desc').limit(limit).as('head'),
-      )
-      .selectAll('head')
-      .orderBy(order, 'desc')
-      .limit(limit),
+  // Given `in`, PostgreSQL would read every row of every value before it sorts. So it finds each
+  // value's first row, keeps the best `limit` of those, and reads on no further than the worst.
+  firstAcross({ select, column, values, order, limit }) {
+    const { builder, list } = postgresDialect;
+    const seekEach = (from, rows, count) =>
+      from
+        .crossJoinLateral(
+          rows.whereRef(column, '=', 'wanted.value').orderBy(order, 'desc').limit(count).as('head'),
+        )
+        .selectAll('head')
+        .orderBy(`head.${order}`, 'desc')
+        .limit(limit);
+    const leaders = seekEach(builder.selectFrom(list(values).as('wanted')), select, sql.lit(1));
+    const cutOff = sql`(
+      select case when count(*) = ${limit} then min(${sql.ref(order)}) else '' end from leaders
+    )`;
+    return seekEach(
+      builder.with('leaders', () => leaders.select('wanted.value')).selectFrom('leaders as wanted'),
+      select.where(order, '>=', cutOff),
+      limit,
+    );
+  },
 };
