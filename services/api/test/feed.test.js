@@ -122,7 +122,7 @@ describeApi('the feed', (server) => {
 
   test('pages of any size merge many regions, newest first', async () => {
     const regionCodes = [MAPO, GANGNAM, BUNDANG, HAEUNDAE];
-    const pro = await server.pro({ regionCodes });
+    const pro = await server.pro({ regionCodes, verified: false });
     const newestFirst = [];
     for (const at of [0, 1, 2, 3, 0, 0, 2, 1, 1]) {
       newestFirst.unshift((await customer.postRequest({ regionCode: regionCodes[at] })).id);
