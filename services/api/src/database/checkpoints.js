@@ -3,7 +3,7 @@
 import { Worker } from 'node:worker_threads';
 
 const THREAD = new URL('checkpointThread.js', import.meta.url);
-const DELAY_MS = 250;
+const DELAY_MS = 50;
 
 // The log starts over only when all of it has been copied, which the thread never achieves while
 // writes keep coming. At this length the writer copies the little that is left.
