@@ -2,15 +2,14 @@
 import { DAY_MS } from '@ilson/domain';
 import sharp from 'sharp';
 import { expect, MAPO, photoFile, pickPhotos, test } from './support/index.js';
+import { button, radio } from './support/locators.js';
 import {
-  button,
   DESCRIPTION,
   descriptionBox,
   expectStep,
   fillUpTo,
   next,
   post,
-  radio,
   requestsOf,
 } from './support/requestForm.js';
 

@@ -1,9 +1,9 @@
 import { DAY_MS, LIMITS } from '@ilson/domain';
 import { categoryById } from '../services/api/src/catalogue/index.js';
 import { expect, MAPO, photoFile, pickPhotos, test } from './support/index.js';
+import { button, radio } from './support/locators.js';
 import {
   answerQuestions,
-  button,
   chooseRegion,
   chooseService,
   CLEANING,
@@ -13,7 +13,6 @@ import {
   fillUpTo,
   next,
   post,
-  radio,
   requestsOf,
 } from './support/requestForm.js';
 

@@ -63,7 +63,7 @@ test('a rejected certificate shows the reason, and is resubmitted and approved',
   await button(page, '다시 제출하기').click();
   await expect(shown(page, '운영자가 살펴보고 있어요')).toBeVisible();
 
-  // An empty queue looks for new cases by itself.
+  await button(desk, '새로 고침').click();
   await expect(desk.getByRole('article')).toContainText('박전문');
   await button(desk, '승인').click();
   await answer(desk, '승인');

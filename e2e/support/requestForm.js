@@ -3,15 +3,12 @@ import { expect } from '@playwright/test';
 import { canBeOnline, regionName, regionPath } from '@ilson/domain';
 import { categoryById } from '../../services/api/src/catalogue/index.js';
 import { MAPO, MOVE_IN_CLEANING, sampleAnswers } from '../../services/api/test/cast.js';
+import { button, radio } from './locators.js';
 
 export const CLEANING = categoryById.get(MOVE_IN_CLEANING);
 
 export const DESCRIPTION =
   '다음 달에 이사 들어갈 집이에요. 주방 기름때와 욕실 곰팡이를 특히 꼼꼼하게 살펴 주세요.';
-
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
-
-export const radio = (scope, name) => scope.getByRole('radio', { name, exact: true });
 
 export const next = (page) => button(page, '다음').click();
 

@@ -4,14 +4,9 @@ import { keys } from './keys';
 import { usePagedQuery } from './usePagedQuery';
 import { useRefresh } from './useRefresh';
 
-const EMPTY_QUEUE_POLL_MS = 5000;
-
 /** `queue` is verifications, reports, suspended or inquiries. */
 export const useOperatorQueue = (queue) =>
-  usePagedQuery(keys.operator(queue), (params) => fetchQueue(queue, params), {
-    // No event announces a new case. Only an empty queue asks, so no card moves under a finger.
-    refetchInterval: ({ state }) => state.data?.pages[0].items.length === 0 && EMPTY_QUEUE_POLL_MS,
-  });
+  usePagedQuery(keys.operator(queue), (params) => fetchQueue(queue, params));
 
 /** Returns `decide({decision, id, input?})`. */
 export function useDecide() {

@@ -99,7 +99,7 @@ export default {
       suspended: ['정지된 사용자가 없어요', 'Nobody is suspended'],
       inquiries: ['들어온 문의가 없어요', 'No inquiries yet'],
     },
-    emptyHint: ['새로 들어오면 여기에 보여요.', 'New ones will appear here.'],
+    emptyHint: ['새로 고침을 누르면 새로 들어온 건을 불러와요.', 'Refresh to look for new ones.'],
     refresh: ['새로 고침', 'Refresh'],
     done: ['처리했어요.', 'Done.'],
     ownCase: [
