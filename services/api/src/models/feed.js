@@ -49,6 +49,15 @@ export const listFeed = query((db, $, { firstAcross }) => {
   });
   return db
     .selectFrom('requests')
+    .select(['id', 'acceptCount'])
+    .where('id', 'in', page)
+    .orderBy('id', 'desc');
+});
+
+/** What feed cards show of these requests, none of which changes while a request is open. */
+export const listCardContents = query((db, $, { list }) =>
+  db
+    .selectFrom('requests')
     .select([
       'id',
       'customerId',
@@ -61,13 +70,11 @@ export const listFeed = query((db, $, { firstAcross }) => {
       'conditions',
       sql`substr(description, 1, ${sql.lit(EXCERPT_LENGTH)})`.as('description'),
       'photoKeys',
-      'acceptCount',
       'createdAt',
       'expiresAt',
     ])
-    .where('id', 'in', page)
-    .orderBy('id', 'desc');
-});
+    .where('id', 'in', list($.ids)),
+);
 
 export const addDismissal = query((db, $) =>
   db

@@ -1,6 +1,7 @@
 import { Refusal } from '@ilson/domain';
+import { Lru } from 'toad-cache';
 import { categoryById } from '../catalogue/index.js';
-import { addDismissal, listFeed, removeDismissal } from '../models/feed.js';
+import { addDismissal, listCardContents, listFeed, removeDismissal } from '../models/feed.js';
 import { findTrade } from '../models/pros.js';
 import { feedCardView } from '../views/requests.js';
 import { proChannels } from './channels.js';
@@ -9,8 +10,23 @@ import { findDeal, partIn } from './requestAccess.js';
 
 const FIRST_DAY = '0000-01-01';
 const LAST_DAY = '9999-12-31';
+const REMEMBERED_CARDS = 10_000;
 
 export function createFeedService({ database, clock, act }) {
+  // A posted request cannot be edited, so its card is worked out once. Which cards a feed holds,
+  // and their counts of quotes, always come from the database.
+  const remembered = new Lru(REMEMBERED_CARDS);
+
+  async function cardsFor(tx, rows) {
+    const cards = new Map(rows.map(({ id }) => [id, remembered.get(id)]));
+    const ids = [...cards.keys()].filter((id) => !cards.get(id));
+    for (const request of ids.length > 0 ? await listCardContents(tx, { ids }) : []) {
+      cards.set(request.id, feedCardView(request));
+      remembered.set(request.id, cards.get(request.id));
+    }
+    return cards;
+  }
+
   const changeDismissal = (change) => (user, requestId) =>
     act(user, async (tx) => {
       const { role } = await partIn(tx, await findDeal(tx, requestId), user.id);
@@ -25,14 +41,16 @@ export function createFeedService({ database, clock, act }) {
       }
       if (dateTo < dateFrom) throw new Refusal('dates_reversed', { field: 'dateTo' });
       const bounds = boundsOf({ cursor, limit });
-      const rows = await database.read(async (tx) => {
+      return database.read(async (tx) => {
         const trade = await findTrade(tx, { userId: user.id });
         if (!trade) throw new Refusal('profile_required');
         const channels = proChannels(trade, categoryId);
         const now = clock.now();
-        return listFeed(tx, { proId: user.id, channels, dateFrom, dateTo, now, ...bounds });
+        const filter = { proId: user.id, channels, dateFrom, dateTo, now };
+        const rows = await listFeed(tx, { ...filter, ...bounds });
+        const cards = await cardsFor(tx, rows);
+        return pageOf(rows, bounds, ({ id, acceptCount }) => ({ ...cards.get(id), acceptCount }));
       });
-      return pageOf(rows, bounds, feedCardView);
     },
 
     dismiss: changeDismissal(addDismissal),

@@ -40,7 +40,7 @@ function keyAnswers({ subcategoryId, conditions }) {
   return answers;
 }
 
-/** Whatever is in a feed is open and visible, so those columns are not even read. */
+/** A card as it is when posted. Whatever is in a feed is open and visible. */
 export const feedCardView = (request) => ({
   id: request.id,
   customerId: request.customerId,
@@ -52,7 +52,7 @@ export const feedCardView = (request) => ({
   timeSlot: request.timeSlot,
   status: 'open',
   hiredProId: null,
-  acceptCount: request.acceptCount,
+  acceptCount: 0,
   expiresAt: iso(request.expiresAt),
   hidden: false,
   conditions: keyAnswers(request),
