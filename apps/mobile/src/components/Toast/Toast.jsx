@@ -8,7 +8,7 @@ import styles from './Toast.styles';
 
 const SHOWN_MS = 3000;
 const SHOWN_WITH_ACTION_MS = 6000;
-const ABOVE_TABS_AND_FOOTERS = 88;
+const ABOVE_TABS_AND_FOOTERS = 140;
 
 /** Opened through `useToast`. */
 export default function Toast({ message, actionLabel, onAction, onDone }) {

@@ -270,7 +270,7 @@ export default {
     toFeed: ['새 요청 보기', 'See open requests'],
     accepted: {
       tab: ['보낸 견적', 'Accepted'],
-      none: ['아직 보낸 견적이 없어요', 'No quotes yet'],
+      none: ['답변을 기다리는 견적이 없어요', 'No quotes are waiting'],
       hint: [
         '견적을 보내면 결과까지 여기에서 볼 수 있어요.',
         'Each quote you send shows here, with its outcome.',
