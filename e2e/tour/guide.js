@@ -22,7 +22,7 @@ export const addressOf = (route, params) =>
   `/app/${route ? ROUTE_PATHS[route].replace(/:(\w+)/g, (_, name) => params[name]) : ''}`;
 
 /** What a stop may do on `page`. Controls are named by their string's key. */
-export function handsOn(page, language, inspect) {
+function handsOn(page, language, inspect) {
   function t(key, values) {
     const wordings = key.split('.').reduce((group, name) => group[name], strings);
     return wordings[LANGUAGES.indexOf(language)].replace(/{{(\w+)}}/g, (_, name) => values[name]);

@@ -4,7 +4,7 @@ import { createReadMarker } from './readMarker.js';
 import { createStore } from './store.js';
 import { takeTurns } from './turns.js';
 
-export const PAGE_SIZE = 40;
+const PAGE_SIZE = 40;
 
 // A device that has missed more than this starts again from the latest page.
 const CATCH_UP_LIMIT = 100;

@@ -2,7 +2,7 @@ import { LIMITS, Refusal } from '@ilson/domain';
 import sharp from 'sharp';
 
 /** A 50-megapixel camera's full frame. The app sends four megapixels at most. */
-export const MAX_PIXELS = 8192 * 6144;
+const MAX_PIXELS = 8192 * 6144;
 const THUMB_EDGE = 480;
 
 // Judged by the first bytes, so that no other decoder (SVG, TIFF…) ever sees an upload.

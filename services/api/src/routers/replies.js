@@ -67,7 +67,7 @@ export const Category = z.object({
 
 export const Region = z.object({ code: id, parentCode: id.nullable(), name: text, nameEn: text });
 
-export const Person = z.object({
+const Person = z.object({
   id,
   displayName: text.nullable().describe('Null for a former user'),
   photoKey: id.nullable(),

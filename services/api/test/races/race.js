@@ -30,7 +30,7 @@ export function describeRaces(title, defineTests) {
 }
 
 /** `ok`, or the status and reason of the refusal, such as `409 request_full`. */
-export const answerTo = (call) =>
+const answerTo = (call) =>
   call.then(
     () => 'ok',
     (error) => (error.status ? `${error.status} ${error.body.error}` : Promise.reject(error)),
