@@ -2,7 +2,7 @@
 import { DAY_MS } from '@ilson/domain';
 import sharp from 'sharp';
 import { expect, MAPO, photoFile, pickPhotos, test } from './support/index.js';
-import { button, radio } from './support/locators.js';
+import { button, radio, shown } from './support/locators.js';
 import {
   DESCRIPTION,
   descriptionBox,
@@ -87,9 +87,9 @@ test('a photo added offline survives a restart, and uploads by itself', async ({
   const { customer, page } = await startWithDescription({ server, open });
   await page.context().setOffline(true);
   await pickPhotos(button(page, '사진 추가'));
-  await expect(page.getByText('연결되면 사진을 자동으로 올릴게요.')).toBeVisible();
+  await expect(shown(page, '연결되면 사진을 자동으로 올릴게요.')).toBeVisible();
   await next(page);
-  await expect(page.getByText('인터넷에 연결되면 보낼 수 있어요.')).toBeVisible();
+  await expect(shown(page, '인터넷에 연결되면 보낼 수 있어요.')).toBeVisible();
   await expect(button(page, '요청 등록')).toBeDisabled();
 
   const context = page.context();
@@ -168,7 +168,7 @@ test('photos leave the device upright, at most 2048 px and never enlarged', asyn
   large.buffer = await sharp(large.buffer).withMetadata({ orientation: 6 }).toBuffer();
   const broken = { ...large, buffer: Buffer.from('not a photo') };
   await pickPhotos(button(page, '사진 추가'), [large, broken, await photoFile(400, 300)]);
-  await expect(page.getByText('열 수 없는 사진 1장은 뺐어요.')).toBeVisible();
+  await expect(shown(page, '열 수 없는 사진 1장은 뺐어요.')).toBeVisible();
 
   // The thumbnails show the very files that are uploaded.
   const sizeOf = (nth) => () =>
@@ -179,7 +179,7 @@ test('photos leave the device upright, at most 2048 px and never enlarged', asyn
   await expect.poll(sizeOf(2)).toEqual([400, 300]);
 
   await button(page, '사진 2 크게 보기').click();
-  await expect(page.getByText('2 / 2')).toBeVisible();
+  await expect(shown(page, '2 / 2')).toBeVisible();
   await button(page, '이전 사진').click();
   await expect(page.getByRole('img', { name: '사진 1', exact: true })).toBeInViewport();
 });
@@ -192,7 +192,7 @@ test('a failed upload can be retried, and an eleventh photo is left out', async 
   const refuse = (route) => route.fulfill({ status: 429, json: { error: 'too_often' } });
   await page.route('**/media', refuse, { times: 1 });
   await pickPhotos(button(page, '사진 추가'), Array(11).fill(await photoFile()));
-  await expect(page.getByText('올릴 수 있는 수를 넘은 1장은 뺐어요.')).toBeVisible();
+  await expect(shown(page, '올릴 수 있는 수를 넘은 1장은 뺐어요.')).toBeVisible();
   await button(page, '사진 1 다시 올리기').click();
   await expect(button(page, '사진 1 크게 보기')).toBeVisible();
   await expect(button(page, '사진 추가')).toBeHidden();
@@ -243,7 +243,7 @@ test('a draft edited after a lost reply is not posted twice unasked', async ({ s
   await button(page, '요청 등록').click();
 
   await button(page, '등록된 요청 보기').click();
-  await expect(page.getByText(DESCRIPTION, { exact: true })).toBeVisible();
+  await expect(shown(page, DESCRIPTION, { exact: true })).toBeVisible();
   expect(await requestsOf(customer)).toHaveLength(1);
   await button(page, '뒤로').click();
   await button(page, '고친 내용으로 하나 더 등록').click();

@@ -1,6 +1,6 @@
 import { seoulDay, shiftDay } from '@ilson/domain';
 import { expect, MAPO, MOVE_IN_CLEANING, pickPhotos, test } from './support/index.js';
-import { answer, button, radio, tab, textbox } from './support/locators.js';
+import { answer, button, radio, shown, tab, textbox } from './support/locators.js';
 
 const HAEUNDAE = '26350';
 const BUNDANG = '41135';
@@ -52,7 +52,7 @@ test('the pill announces requests, those missed offline too, and never moves the
   await expect(button(page, '새 요청 1건')).toBeVisible();
 
   await page.context().setOffline(true);
-  await expect(page.getByText('오프라인이에요')).toBeVisible();
+  await expect(shown(page, '오프라인이에요')).toBeVisible();
   await customer.postRequest(described('끊긴 사이'));
   await page.context().setOffline(false);
   await expect(button(page, '새 요청 2건')).toBeVisible();
@@ -110,7 +110,7 @@ test('filters narrow the feed by service and date, and keep flexible requests', 
 
   await button(page, '모든 서비스').click();
   await radio(page, '가정 이사').click();
-  await expect(page.getByText('조건에 맞는 요청이 없어요')).toBeVisible();
+  await expect(shown(page, '조건에 맞는 요청이 없어요')).toBeVisible();
 
   await button(page, '필터 지우기').click();
   await expect(cards(page)).toHaveCount(4);
@@ -135,14 +135,14 @@ test('a stale card says why it can no longer be taken, and leaves the feed', asy
   for (let count = 0; count < 5; count++) await (await server.pro()).accept(full);
 
   await page.getByText('가득 찰').click();
-  await expect(page.getByText('견적 5개가 모두 찼어요.')).toBeVisible();
+  await expect(shown(page, '견적 5개가 모두 찼어요.')).toBeVisible();
   await expect(button(page, '견적 보내기')).toBeHidden();
   await button(page, '뒤로').click();
 
   await page.getByText('취소될').click();
-  await expect(page.getByText('취소된 요청이에요.')).toBeVisible();
+  await expect(shown(page, '취소된 요청이에요.')).toBeVisible();
   await button(page, '돌아가기').click();
-  await expect(page.getByText('지금은 맞는 요청이 없어요')).toBeVisible();
+  await expect(shown(page, '지금은 맞는 요청이 없어요')).toBeVisible();
 });
 
 test('scrolling reaches every request once while others are posted', async ({ server, open }) => {

@@ -45,7 +45,7 @@ test('check 8: hiring', async ({ server, open }) => {
   await expect(dialog(page)).toContainText(/반짝 클린.*35만 원.*입주·이사 청소/);
   await answer(page, '고용하기');
 
-  await expect(page.getByText('진행 중', { exact: true })).toBeInViewport();
+  await expect(shown(page, '진행 중', { exact: true })).toBeInViewport();
   await expect(page.getByRole('button', { name: /새집 청소.*다른 전문가 고용/ })).toBeVisible();
   await expect(rivalPage.getByText(/다른 전문가를 고용/).first()).toBeVisible();
   expect((await rival.get(`/requests/${request.id}`)).acceptances).toMatchObject([
@@ -96,7 +96,7 @@ test('five quotes compare side by side, sort, and can be declined', async ({ ser
   await quoteOf(page, '라')
     .getByRole('button', { name: /후기 1개/ })
     .click();
-  await expect(page.getByText('정말 꼼꼼하게 해 주셨어요.')).toBeVisible();
+  await expect(shown(page, '정말 꼼꼼하게 해 주셨어요.')).toBeVisible();
   await button(page, '전문가 신고하기').click();
   await expect(page).toHaveURL(`/app/report/user/${rated.id}`);
 });
@@ -113,7 +113,7 @@ test('a quote revised behind the hire dialog is not hired unseen', async ({ serv
   await proPage.getByRole('checkbox', { name: '부가세' }).click();
   await button(proPage, '수정한 견적 보내기').click();
 
-  await expect(page.getByText('45만 원', { exact: true })).toBeVisible();
+  await expect(shown(page, '45만 원', { exact: true })).toBeVisible();
   await expect(dialog(page)).toContainText('35만 원');
   await answer(page, '고용하기');
   await expect(dialog(page)).toContainText('전문가가 방금 견적을 바꿨어요');
@@ -162,7 +162,7 @@ test('a note can end in 풋 at the limit, and is never lost unasked', async ({ s
     await keyboard.send('Input.imeSetComposition', { text, selectionStart: 1, selectionEnd: 1 });
   }
   await keyboard.send('Input.insertText', { text: '풋' });
-  await expect(page.getByText('300/300')).toBeVisible();
+  await expect(shown(page, '300/300')).toBeVisible();
 
   await answer(page, '닫기');
   await button(page, '계속 쓰기').click();
@@ -219,7 +219,7 @@ test('a pro is told before withdrawing that they cannot quote again', async ({ s
   await expect(dialog(page)).toContainText('다시 견적을 보낼 수 없어요');
   await answer(page, '철회하기');
 
-  await expect(page.getByText('철회한 요청에는 다시 견적을 보낼 수 없어요.')).toBeVisible();
+  await expect(shown(page, '철회한 요청에는 다시 견적을 보낼 수 없어요.')).toBeVisible();
   await expect(page.getByRole('button', { name: /견적 (보내기|수정)/ })).toBeHidden();
   await button(page, '뒤로').click();
   await tab(page, '내 작업').click();

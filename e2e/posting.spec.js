@@ -1,7 +1,7 @@
 import { DAY_MS, LIMITS } from '@ilson/domain';
 import { categoryById } from '../services/api/src/catalogue/index.js';
 import { expect, MAPO, photoFile, pickPhotos, test } from './support/index.js';
-import { button, radio } from './support/locators.js';
+import { button, radio, shown } from './support/locators.js';
 import {
   answerQuestions,
   chooseRegion,
@@ -26,10 +26,10 @@ test('check 2: posting a request', async ({ server, open }) => {
   expect(DESCRIPTION).toHaveLength(50);
   await descriptionBox(page).fill(DESCRIPTION);
   await pickPhotos(button(page, '사진 추가'), await Promise.all([1, 2, 3].map(() => photoFile())));
-  await expect(page.getByText('3/10')).toBeVisible();
+  await expect(shown(page, '3/10')).toBeVisible();
   await next(page);
-  await expect(page.getByText(/전문가 1명이/)).toBeVisible();
-  await expect(page.getByText(/까지 견적을 받아요/)).toBeVisible();
+  await expect(shown(page, /전문가 1명이/)).toBeVisible();
+  await expect(shown(page, /까지 견적을 받아요/)).toBeVisible();
   await post(page);
   await expect(page.getByRole('button', { name: /크게 보기/ })).toHaveCount(3);
 
@@ -50,7 +50,7 @@ test('check 3: description too short, in composed or decomposed form', async ({ 
   await fillUpTo(page, 'description');
   for (const form of ['NFC', 'NFD']) {
     await descriptionBox(page).fill('입주청소견적부탁해요'.normalize(form));
-    await expect(page.getByText('최소 20자 · 10/1,000')).toBeVisible();
+    await expect(shown(page, '최소 20자 · 10/1,000')).toBeVisible();
     await expect(button(page, '다음')).toBeDisabled();
     await descriptionBox(page).fill('가'.repeat(20).normalize(form));
     await expect(button(page, '다음')).toBeEnabled();
@@ -79,7 +79,7 @@ test('check 10: cancelling', async ({ server, open }) => {
   const page = await open(customer, '/app/requests');
   await button(page, '요청 취소하기').click();
   await button(page.getByRole('dialog'), '요청 취소하기').click();
-  await expect(page.getByText('진행 중인 요청이 없어요')).toBeVisible();
+  await expect(shown(page, '진행 중인 요청이 없어요')).toBeVisible();
   await tab(page, '취소 1').click();
   await expect(page.getByRole('button', { name: /취소됨.*입주·이사 청소/ })).toBeVisible();
 
@@ -102,7 +102,7 @@ test('search finds a service from everyday words, however they are typed', async
     '변기 막혔어요': /하수구·변기 막힘/,
   };
   await page.getByRole('searchbox').fill('zzzz');
-  await expect(page.getByText('맞는 서비스를 찾지 못했어요')).toBeVisible();
+  await expect(shown(page, '맞는 서비스를 찾지 못했어요')).toBeVisible();
   for (const [typed, name] of Object.entries(firstFor)) {
     await page.getByRole('searchbox').fill(typed);
     await expect(results.first()).toHaveAccessibleName(name);
@@ -154,9 +154,9 @@ test('each step says what is missing, and keeps the rest', async ({ server, open
   await next(page);
   await descriptionBox(page).fill(DESCRIPTION);
   await next(page);
-  await expect(page.getByText('34평')).toBeVisible();
-  await expect(page.getByText('경기 성남시 분당구')).toBeVisible();
-  await expect(page.getByText('아직 조건에 맞는 전문가가 없어요')).toBeVisible();
+  await expect(shown(page, '34평')).toBeVisible();
+  await expect(shown(page, '경기 성남시 분당구')).toBeVisible();
+  await expect(shown(page, '아직 조건에 맞는 전문가가 없어요')).toBeVisible();
 });
 
 for (const timezoneId of ['Asia/Seoul', 'America/Los_Angeles']) {
@@ -174,9 +174,9 @@ for (const timezoneId of ['Asia/Seoul', 'America/Los_Angeles']) {
     await button(page, '3월 1일 (금)').click();
     await radio(page, '오후').click();
     await button(page, '수정 완료').click();
-    await expect(page.getByText(/3월 1일 \(금\) 밤 12시까지/)).toBeVisible();
+    await expect(shown(page, /3월 1일 \(금\) 밤 12시까지/)).toBeVisible();
     await post(page);
-    await expect(page.getByText('3월 1일 (금) · 오후', { exact: true })).toBeVisible();
+    await expect(shown(page, '3월 1일 (금) · 오후', { exact: true })).toBeVisible();
     expect(await requestsOf(customer)).toMatchObject([
       { dateFrom: '2030-03-01', dateTo: '2030-03-01' },
     ]);
@@ -212,7 +212,7 @@ test('the limit of ten is said before the form', async ({ server, open }) => {
   for (let count = 0; count < LIMITS.openRequests; count++) await customer.postRequest();
   const page = await open(customer);
   await button(page, '청소').click();
-  await expect(page.getByText('견적을 받는 중인 요청이 10개예요')).toBeVisible();
+  await expect(shown(page, '견적을 받는 중인 요청이 10개예요')).toBeVisible();
   await button(page, '내 요청 보기').click();
   await button(page, '요청 취소하기').first().click();
   await button(page.getByRole('dialog'), '요청 취소하기').click();
@@ -237,7 +237,7 @@ test('an expired request is posted again with its answers and photos', async ({
   await passTime(3 * DAY_MS);
   const page = await open(customer, '/app/requests');
   await tab(page, '취소 1').click();
-  await expect(page.getByText('기간 만료')).toBeVisible();
+  await expect(shown(page, '기간 만료')).toBeVisible();
   await button(page, '다시 요청').click();
 
   await expectStep(page, 3);

@@ -22,7 +22,7 @@ function createRunningClock() {
 
 /**
  * Sets a context's pages, present and future, `offset` ahead of the real time. Only `Date.now` is
- * moved: Playwright's own clock replaces `Date` with one that the app's zoned dates cannot extend.
+ * moved, which is the one clock that the app reads.
  */
 async function shiftPages(context, offset) {
   const shift = (ms) => void (Date.now = () => new Date().getTime() + ms);

@@ -10,7 +10,8 @@ export const textbox = byRole('textbox');
 export const tab = (scope, name) => scope.getByRole('tab', { name: new RegExp(`^${name}`) });
 
 /** Text on the screen in front: those under it stay in the page. */
-export const shown = (scope, text) => scope.getByText(text).filter({ visible: true });
+export const shown = (scope, text, options) =>
+  scope.getByText(text, options).filter({ visible: true });
 
 /** Presses a button of the open dialog or sheet. */
 export const answer = (page, name) => button(page.getByRole('dialog'), name).click();
