@@ -7,7 +7,10 @@ handle.pragma('synchronous = FULL');
 
 const COMMANDS = {
   // A passive checkpoint holds up neither readers nor the writer.
-  checkpoint: () => handle.pragma('wal_checkpoint(PASSIVE)'),
+  checkpoint() {
+    handle.pragma('wal_checkpoint(PASSIVE)');
+    parentPort.postMessage('done');
+  },
 
   stop() {
     handle.close();

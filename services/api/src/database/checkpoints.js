@@ -1,4 +1,4 @@
-// A commit is durable once it is in SQLite's log. Copying the log into the database, a checkpoint,
+// A commit is durable once SQLite's log is synced. Copying the log into the database, a checkpoint,
 // means scattered writes and another sync, so a thread does it while the server goes on serving.
 import { Worker } from 'node:worker_threads';
 
@@ -13,20 +13,31 @@ const MAX_LOG_PAGES = 32_000;
 export function checkpointInBackground(handle) {
   handle.pragma(`wal_autocheckpoint = ${MAX_LOG_PAGES}`);
   let timer = null;
+  let isWanted = false;
   const thread = new Worker(THREAD, { workerData: handle.name, execArgv: [] });
   const exited = new Promise((resolve) => thread.on('exit', resolve));
   // Nothing is lost with the thread: the log keeps every commit, and the writer then copies it all.
   thread.on('error', (error) => process.emitWarning(error));
 
+  function request() {
+    isWanted = true;
+    timer ??= setTimeout(() => {
+      isWanted = false;
+      thread.postMessage('checkpoint');
+    }, DELAY_MS);
+  }
+
+  // The delay runs from the end of a checkpoint, so that the writer gets its chance on a slow disk.
+  thread.on('message', () => {
+    timer = null;
+    if (isWanted) request();
+  });
+
   return {
-    request() {
-      timer ??= setTimeout(() => {
-        timer = null;
-        thread.postMessage('checkpoint');
-      }, DELAY_MS);
-    },
+    request,
 
     stop() {
+      isWanted = false;
       clearTimeout(timer);
       thread.postMessage('stop');
       return exited;

@@ -1,16 +1,18 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Refusal } from '@ilson/domain';
 import Sqlite from 'better-sqlite3';
 import { SqliteDialect } from 'kysely';
 import pLimit from 'p-limit';
+import { createBatches } from './batches.js';
 import { checkpointInBackground } from './checkpoints.js';
 import { sqliteDialect as dialect } from './dialects.js';
+import { syncInBackground } from './logSync.js';
 import { migrate } from './migrate.js';
 import { rowReader } from './rows.js';
 
-const MAX_BATCH_SIZE = 256;
-const GATHERING = { maxTurns: 3, maxMs: 8 };
-const PAGE_CACHE_KB = 48_000;
+const MAX_READS_TOGETHER = 256;
+// About one sync's worth of work, so that the disk takes one batch while the next one runs.
+const MAX_WRITES_TOGETHER = 10;
+const PAGE_CACHE_KB = 24_000;
 const STORAGE_FAULT = /^SQLITE_(BUSY|FULL|IOERR|READONLY|CANTOPEN)/;
 
 function prepare(handle, text) {
@@ -55,51 +57,7 @@ function connect(file) {
   return { handle, execute, command, transaction };
 }
 
-/**
- * Lets the work that arrives while `gather()` waits share one transaction.
- * @param runTogether takes the works, and resolves to their outcomes as `Promise.allSettled` does
- */
-function createQueue(gather, runTogether) {
-  const waiting = [];
-  let draining = null;
-
-  async function drain() {
-    while (waiting.length > 0) {
-      await gather();
-      const batch = waiting.splice(0, MAX_BATCH_SIZE);
-      try {
-        const outcomes = await runTogether(batch.map(({ work }) => work));
-        outcomes.forEach(({ status, value, reason }, at) =>
-          status === 'fulfilled' ? batch[at].resolve(value) : batch[at].reject(reason),
-        );
-      } catch (error) {
-        for (const { reject } of batch) reject(error);
-      }
-    }
-    draining = null;
-  }
-
-  const add = (work) =>
-    new Promise((resolve, reject) => {
-      waiting.push({ work, resolve, reject });
-      draining ??= drain();
-    });
-
-  return { add, drained: () => draining };
-}
-
-/** Waiting for the requests just behind halves the syncs. An idle turn takes microseconds. */
-async function gatherWrites() {
-  const deadline = performance.now() + GATHERING.maxMs;
-  for (let turn = 0; turn < GATHERING.maxTurns && performance.now() < deadline; turn++) {
-    await nextTurn();
-  }
-}
-
-/**
- * Writes run one after another, a savepoint each, and share one sync of the disk. None of them is
- * answered, not even refused, before that commit.
- */
+/** Writes run one after another, a savepoint each, and share a commit. */
 function writeTogether({ command, transaction }, works) {
   async function attempt(work, tx) {
     command('savepoint write');
@@ -127,9 +85,12 @@ function writeTogether({ command, transaction }, works) {
 const readTogether = ({ transaction }, works) =>
   transaction('begin', (tx) => Promise.allSettled(works.map(async (work) => work(tx))));
 
+const resultOf = ({ status, value, reason }) =>
+  status === 'fulfilled' ? value : Promise.reject(reason);
+
 /**
  * Reads and writes take turns on one connection. A reader of its own would lose its whole page
- * cache at every commit.
+ * cache at every commit. Neither is answered, not even refused, before all that it saw is on disk.
  */
 export async function openSqlite(file) {
   const connection = connect(file);
@@ -137,12 +98,26 @@ export async function openSqlite(file) {
   await connection.transaction('begin immediate', () =>
     migrate(new SqliteDialect({ database: handle }), dialect),
   );
+  const log = await syncInBackground(handle);
   const checkpoints = checkpointInBackground(handle);
   const inTurn = pLimit(1);
-  const reads = createQueue(nextTurn, (works) => inTurn(readTogether, connection, works));
-  const writes = createQueue(gatherWrites, (works) =>
-    inTurn(writeTogether, connection, works).finally(checkpoints.request),
-  );
+
+  const batchesOf = (maxSize, runTogether) =>
+    createBatches(maxSize, (works) =>
+      inTurn(async () => {
+        log.refuseAfterFailure();
+        const outcomes = await runTogether(connection, works);
+        return outcomes.map((outcome) => log.synced().then(() => resultOf(outcome)));
+      }),
+    );
+
+  const reads = batchesOf(MAX_READS_TOGETHER, readTogether);
+  const writes = batchesOf(MAX_WRITES_TOGETHER, async (...batch) => {
+    const outcomes = await writeTogether(...batch);
+    log.committed();
+    checkpoints.request();
+    return outcomes;
+  });
 
   return {
     dialect,
@@ -152,7 +127,7 @@ export async function openSqlite(file) {
 
     async close() {
       await Promise.all([reads.drained(), writes.drained()]);
-      await checkpoints.stop();
+      await Promise.all([log.close(), checkpoints.stop()]);
       handle.close();
     },
   };

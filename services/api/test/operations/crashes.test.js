@@ -11,15 +11,14 @@ import { DATABASES } from '../harness.js';
 import { createDeployment } from './processes.js';
 import { assertAllKept, startTraffic } from './traffic.js';
 
-// PostgreSQL outlives the server's process, so there is less to go wrong.
-const KILLS = { sqlite: 20, postgres: 4 };
+const KILLS = 20;
 
 for (const database of DATABASES) {
-  test(`${KILLS[database]} kills during writes lose nothing acknowledged (${database})`, async (t) => {
+  test(`${KILLS} kills during writes lose nothing acknowledged (${database})`, async (t) => {
     const server = await (await createDeployment(t, { database })).serve();
     const pros = [await server.pro(), await server.pro()];
     const records = [];
-    for (let round = 0; round < KILLS[database]; round++) {
+    for (let round = 0; round < KILLS; round++) {
       const traffic = startTraffic(server, pros);
       await traffic.afterWrites(45 - round * 2);
       const [acknowledged] = await Promise.all([traffic.stop(), server.stop('SIGKILL')]);
