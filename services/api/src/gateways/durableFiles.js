@@ -14,9 +14,14 @@ export async function syncToDisk(target) {
   }
 }
 
+/** Makes `folder`, and its parent if need be. `writeDurably` syncs the folder's own name. */
+export async function makeFolder(folder) {
+  const firstMade = await mkdir(folder, { recursive: true, mode: 0o700 });
+  if (firstMade && firstMade !== folder) await syncToDisk(path.dirname(firstMade));
+}
+
 /** Writes `files` (name → bytes) so that after a power cut each is whole or absent. */
 export async function writeDurably(folder, files) {
-  const firstMade = await mkdir(folder, { recursive: true, mode: 0o700 });
   for (const [name, bytes] of Object.entries(files)) {
     const partial = path.join(folder, `${name}.partial`);
     try {
@@ -29,5 +34,4 @@ export async function writeDurably(folder, files) {
   }
   await syncToDisk(folder);
   await syncToDisk(path.dirname(folder));
-  if (firstMade && firstMade !== folder) await syncToDisk(path.dirname(firstMade));
 }

@@ -1,3 +1,5 @@
+import { createReadStream } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
 import { LIMITS, Refusal } from '@ilson/domain';
 import sharp from 'sharp';
 
@@ -14,12 +16,13 @@ sharp.cache(false);
 
 const within = (edge) => ({ width: edge, height: edge, fit: 'inside', withoutEnlargement: true });
 
-/** Any accepted upload as two upright JPEGs with no metadata: `{full, thumb, width, height}`. */
-export async function normalisePhoto(upload) {
-  if (!JPEG_PNG_OR_WEBP.test(upload.toString('latin1', 0, 12))) throw new Refusal('not_an_image');
+/** Any accepted file as two upright JPEGs with no metadata: `{full, thumb, width, height}`. */
+export async function normalisePhoto(file) {
+  const firstBytes = await buffer(createReadStream(file, { end: 11 }));
+  if (!JPEG_PNG_OR_WEBP.test(firstBytes.toString('latin1'))) throw new Refusal('not_an_image');
   try {
     // `error` refuses truncated files, and lets by the harmless warnings that some cameras cause.
-    const { data: full, info } = await sharp(upload, {
+    const { data: full, info } = await sharp(file, {
       autoOrient: true,
       failOn: 'error',
       limitInputPixels: MAX_PIXELS,

@@ -1,11 +1,11 @@
-import { readFile, rm } from 'node:fs/promises';
+import { readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Refusal } from '@ilson/domain';
 import pLimit from 'p-limit';
-import { writeDurably } from './durableFiles.js';
+import { makeFolder, writeDurably } from './durableFiles.js';
 import { normalisePhoto } from './photoCodec.js';
 
-// Node has four worker threads. Uploads get two, so that reading photos never waits behind them.
+// Node has four worker threads. Uploads get two, so that no commit or read waits behind them.
 const oneOfTwoWorkers = pLimit(2);
 
 const storageFailure = (cause) => Object.assign(new Refusal('storage_unavailable'), { cause });
@@ -18,22 +18,35 @@ export function createPhotoStore(dataDir) {
     if (!/^[\w-]{2,}$/.test(key)) throw new Refusal('not_found');
     // A key's end is random, so it spreads the files evenly over folders of a workable size.
     const folder = path.join(photoFolder(dataDir), key.slice(-2).toLowerCase());
-    return { folder, names: { full: `${key}.jpg`, thumb: `${key}.thumb.jpg` } };
+    const names = { full: `${key}.jpg`, thumb: `${key}.thumb.jpg`, upload: `${key}.upload` };
+    return { folder, names };
+  }
+
+  /** An upload waits for its turn in a file, so that memory does not grow with the queue. */
+  async function receive({ folder, names }, upload) {
+    const file = path.join(folder, names.upload);
+    await makeFolder(folder);
+    try {
+      await writeFile(file, upload, { mode: 0o600 });
+      return await oneOfTwoWorkers(async () => {
+        const { full, thumb, width, height } = await normalisePhoto(file);
+        await writeDurably(folder, { [names.full]: full, [names.thumb]: thumb });
+        return { width, height };
+      });
+    } finally {
+      await rm(file, { force: true });
+    }
   }
 
   return {
-    /** Resolves to `{width, height}` once both sizes are on the disk. */
-    save: (key, upload) =>
-      oneOfTwoWorkers(async () => {
-        const { folder, names } = locate(key);
-        const { full, thumb, width, height } = await normalisePhoto(upload);
-        try {
-          await writeDurably(folder, { [names.full]: full, [names.thumb]: thumb });
-        } catch (error) {
-          throw storageFailure(error);
-        }
-        return { width, height };
-      }),
+    /** Takes a Buffer or a stream. Resolves to `{width, height}` once both sizes are on the disk. */
+    async save(key, upload) {
+      try {
+        return await receive(locate(key), upload);
+      } catch (error) {
+        throw error instanceof Refusal ? error : storageFailure(error);
+      }
+    },
 
     /** A JPEG in a Buffer. `size` is `full` or `thumb`. */
     async read(key, size = 'full') {

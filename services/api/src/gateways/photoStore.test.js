@@ -16,6 +16,9 @@ const plain = (width, height, background = 'white') =>
 const noise = { type: 'gaussian', mean: 128, sigma: 40 };
 const grainy = () => sharp({ create: { width: 400, height: 300, channels: 3, noise } });
 
+const filesOf = (key) =>
+  readdirSync(dataDir, { recursive: true }).filter((name) => name.includes(key));
+
 async function colourAt(jpeg, left, top) {
   const pixel = await sharp(jpeg).extract({ left, top, width: 1, height: 1 }).raw().toBuffer();
   return [...pixel].map((channel) => Math.round(channel / 255));
@@ -49,6 +52,7 @@ for (const format of ['jpeg', 'png', 'webp']) {
     const half = upload.subarray(0, upload.length / 2);
     await assert.rejects(store.save('half', half), { code: 'not_an_image' });
     await assert.rejects(store.read('half', 'full'), { code: 'not_found' });
+    assert.deepEqual(filesOf('half'), []);
   });
 }
 
@@ -77,13 +81,11 @@ test('a small file with too many pixels is refused', async () => {
 });
 
 test('removing a photo leaves no file of it, and can be repeated', async () => {
-  const filesOfIt = () =>
-    readdirSync(dataDir, { recursive: true }).filter((name) => name.includes('unwanted'));
   await store.save('unwanted', await grainy().jpeg().toBuffer());
-  assert.equal(filesOfIt().length, 2);
+  assert.equal(filesOf('unwanted').length, 2);
   await store.remove('unwanted');
   await store.remove('unwanted');
-  assert.deepEqual(filesOfIt(), []);
+  assert.deepEqual(filesOf('unwanted'), []);
 });
 
 test('a key is never a path', async () => {

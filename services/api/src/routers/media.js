@@ -1,12 +1,13 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import fastifyMultipart from '@fastify/multipart';
 import { LIMITS, Refusal } from '@ilson/domain';
+import pLimit from 'p-limit';
 import * as z from 'zod';
 import { limitSimultaneous } from './rates.js';
 import { Photo } from './replies.js';
 import { route } from './route.js';
 
-// An upload waits in memory for its turn to be decoded. The app sends one or two at a time.
+// The app sends one or two at a time.
 const MAX_UPLOADS_AT_ONCE = 12;
 
 const binary = { type: 'string', format: 'binary' };
@@ -30,24 +31,25 @@ function refuseUnreadable(error) {
   throw refusalAtFile(error.statusCode === 413 ? 'too_large' : 'invalid');
 }
 
-/** Takes a chunk for each turn of the event loop. Megabytes at a time would hold up chat. */
-async function readGently(stream, maxBytes) {
-  const bytes = Buffer.allocUnsafe(maxBytes);
-  let length = 0;
-  for await (const chunk of stream) {
-    length += chunk.copy(bytes, length);
-    await nextTurn();
-  }
-  return bytes.subarray(0, length);
-}
-
-async function readUpload(request) {
+async function fileOf(request) {
   const part = request.isMultipart() && (await request.file().catch(refuseUnreadable));
   if (part?.fieldname !== 'file') throw refusalAtFile('required');
-  const maxBytes = Math.min(request.headers['content-length'] ?? Infinity, LIMITS.photoBytes);
-  const bytes = await readGently(part.file, maxBytes).catch(refuseUnreadable);
-  if (part.file.truncated) throw refusalAtFile('too_large');
-  return bytes;
+  return part.file;
+}
+
+// All uploads together take one chunk for each turn of the event loop, so chat gets in between.
+const oneAtATime = pLimit(1);
+
+async function* chunksOf(file) {
+  try {
+    for await (const chunk of file.iterator({ destroyOnReturn: false })) {
+      await oneAtATime(nextTurn);
+      yield chunk;
+    }
+  } catch (error) {
+    refuseUnreadable(error);
+  }
+  if (file.truncated) throw refusalAtFile('too_large');
 }
 
 export async function mediaRoutes(app) {
@@ -66,9 +68,11 @@ export async function mediaRoutes(app) {
       rate: 'upload',
       schema: UPLOAD,
     },
-    limitSimultaneous(MAX_UPLOADS_AT_ONCE, async (request) =>
-      media.upload(request.user, await readUpload(request)),
-    ),
+    limitSimultaneous(MAX_UPLOADS_AT_ONCE, async (request) => {
+      const file = await fileOf(request);
+      // Browsers read no refusal until they have sent everything, so the rest is let through.
+      return media.upload(request.user, chunksOf(file)).finally(() => file.resume());
+    }),
   );
 
   route(

@@ -38,7 +38,8 @@ async function mayRead(tx, user, { key, uploaderId }, now) {
 
 export function createMediaService({ database, clock, act, transact, photoStore }) {
   return {
-    async upload(user, buffer) {
+    /** @param content a Buffer or a stream */
+    async upload(user, content) {
       // The row comes first, so that the sweep knows of every file, whatever happens in between.
       const key = await act(user, async (tx) => {
         const discardAt = tx.now + UNUSED_PHOTO_LIFE_MS;
@@ -46,7 +47,7 @@ export function createMediaService({ database, clock, act, transact, photoStore 
         await insertPhoto(tx, photo);
         return photo.key;
       });
-      const { width, height } = await photoStore.save(key, buffer);
+      const { width, height } = await photoStore.save(key, content);
       return { key, width, height };
     },
 

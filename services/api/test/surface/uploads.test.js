@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
+import path from 'node:path';
 import { test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
+import { LIMITS } from '@ilson/domain';
 import { makeJpeg, uploadForm } from '../cast.js';
 import { startServer } from '../harness.js';
 
@@ -46,3 +50,22 @@ for (const [when, beginning] of [
     },
   );
 }
+
+test('a large upload that is refused early is read to its end', { timeout: 60_000 }, async (t) => {
+  const server = await startServer();
+  t.after(() => server.stop());
+  const [user, suspended] = [await server.customer(), await server.customer()];
+  await server.suspend(suspended);
+  await writeFile(path.join(server.settings.dataDir, 'photos'), 'in the way of the folder');
+  const form = `${PART_HEAD}${'x'.repeat(LIMITS.photoBytes)}\r\n--b--\r\n`;
+
+  for (const [sender, status] of [
+    [suspended, 403],
+    [user, 503],
+  ]) {
+    const upload = stallUpload(server, sender, form).end();
+    // A browser shows no reply before it has finished sending.
+    const [[reply]] = await Promise.all([once(upload, 'response'), once(upload, 'finish')]);
+    assert.equal(reply.resume().statusCode, status);
+  }
+});
