@@ -5,9 +5,12 @@ const LONE_SURROGATE = /[\ud800-\udfff]/gu;
 // Normalising sorts a run of combining marks in quadratic time. No language stacks more than 30,
 // Unicode's limit for stream-safe text. The two half-width kana marks combine under NFKC.
 const STACKED_MARKS = /([\p{M}\uff9e\uff9f]{30})[\p{M}\uff9e\uff9f]+/gu;
+// Most text is only ASCII and whole Hangul letters, on which none of the cleaning has any effect.
+const PLAIN = /^[\n -~ㄱ-ㅣ가-힣]*$/;
 
 /** The form in which users' text is counted, stored and compared. */
 export function cleanText(text) {
+  if (PLAIN.test(text)) return text.trim();
   return text
     .replace(/\r\n?/g, '\n')
     .replace(LONE_SURROGATE, '\ufffd')

@@ -12,3 +12,10 @@ test('the marks of real text are all kept', () => {
   const text = 'Việt नमस्ते น้ำ 1️⃣ 👩‍❤️‍👨 '.repeat(40).trim();
   assert.equal(cleanText(text.normalize('NFD')), text);
 });
+
+test('plain text is cleaned just as it is beside something that needs cleaning', () => {
+  for (let code = 0; code <= 0xffff; code++) {
+    const text = ` 가${String.fromCharCode(code)}ㄱ\n`;
+    assert.equal(cleanText(text), cleanText(`\u200b${text}`));
+  }
+});

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { DAY_MS, REGIONS, regionPath, seoulDay, shiftDay } from '@ilson/domain';
 import { categories, categoryById } from '../src/catalogue/index.js';
+import { FeedCard, pageOf } from '../src/routers/replies.js';
 import { MAPO, MOVE_IN_CLEANING, profileBody, SEOUL } from './cast.js';
 import { assertHas, assertRefused, idsOf } from './client.js';
 import { describeApi } from './harness.js';
@@ -43,6 +44,22 @@ describeApi('the feed', (server) => {
       await pro.put('/me/pro-profile', profileBody(profile));
       assert.deepEqual(await pro.feedIds(), idsOf(expected), JSON.stringify(profile));
     }
+  });
+
+  test('a card is as documented, keeps any text whole, and follows its count of quotes', async () => {
+    const description = '"é" \\ 청소 부탁드려요 😀\n</script>';
+    const request = await customer.postRequest({ description });
+    const [pro, rival] = [await server.pro(), await server.pro()];
+    async function assertCard(acceptCount) {
+      const page = await pro.get('/feed');
+      assert.deepEqual(pageOf(FeedCard).parse(page), page);
+      assertHas(page.items[0], { id: request.id, description, acceptCount });
+    }
+    await assertCard(0);
+    const quote = await rival.accept(request);
+    await assertCard(1);
+    await rival.post(`/acceptances/${quote.id}/withdraw`);
+    await assertCard(0);
   });
 
   test('what does not match cannot be read, accepted or dismissed', async () => {

@@ -54,7 +54,7 @@ export const listFeed = query((db, $, { firstAcross }) => {
     .orderBy('id', 'desc');
 });
 
-/** What feed cards show of these requests, none of which changes while a request is open. */
+/** What feed cards show of these requests. */
 export const listCardContents = query((db, $, { list }) =>
   db
     .selectFrom('requests')
@@ -67,6 +67,7 @@ export const listCardContents = query((db, $, { list }) =>
       'dateFrom',
       'dateTo',
       'timeSlot',
+      'acceptCount',
       'conditions',
       sql`substr(description, 1, ${sql.lit(EXCERPT_LENGTH)})`.as('description'),
       'photoKeys',

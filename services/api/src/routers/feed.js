@@ -8,6 +8,22 @@ const feedQuery = pageQuery.extend({
   dateTo: typed(readDay).optional(),
 });
 
+// The service gives out the same object for as long as a card is unchanged, so its JSON is kept too.
+const encodedCards = new WeakMap();
+
+/** A card's JSON in UTF-8, a byte to a character, which can be joined and sent without encoding. */
+function encodeCard(card) {
+  if (!encodedCards.has(card)) {
+    encodedCards.set(card, Buffer.from(JSON.stringify(card)).toString('latin1'));
+  }
+  return encodedCards.get(card);
+}
+
+function encodePage({ items, nextCursor }) {
+  const json = `{"items":[${items.map(encodeCard)}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+  return Buffer.from(json, 'latin1');
+}
+
 export async function feedRoutes(app) {
   const { feed } = app.services;
 
@@ -15,7 +31,10 @@ export async function feedRoutes(app) {
     app,
     'GET /feed',
     { summary: 'Open requests that match your profile', query: feedQuery, reply: pageOf(FeedCard) },
-    ({ user, query }) => feed.list(user, query),
+    async ({ user, query }, reply) => {
+      const page = encodePage(await feed.list(user, query));
+      return reply.type('application/json; charset=utf-8').send(page);
+    },
   );
 
   route(

@@ -27,6 +27,8 @@ const verificationStatus = z.enum(['none', 'pending', 'approved', 'rejected']);
 
 const eachOf = (keys, schema) => z.object(Object.fromEntries(keys.map((key) => [key, schema])));
 
+const only = (schema, keys) => schema.pick(Object.fromEntries(keys.map((key) => [key, true])));
+
 export const Nothing = z.object({});
 
 export const Refused = z.object({
@@ -131,6 +133,7 @@ export const Acceptance = z.object({
   requestId: id,
   proId: id,
   note: text.nullable().describe('Null while hidden'),
+  noteHidden: flag,
   priceKrw: count.nullable(),
   includes: strings,
   revision: count,
@@ -223,6 +226,23 @@ export const Thread = z.object({
   pro: ProCard,
   request: RequestSummary.extend({ reviewed: flag }),
   acceptance: Acceptance,
+});
+
+export const ListedThread = Thread.extend({
+  lastMessage: only(Message, [
+    'id',
+    'seq',
+    'senderId',
+    'type',
+    'body',
+    'event',
+    'sentAt',
+    'hidden',
+  ]),
+  customer: Person.nullable().describe('Null when that is you'),
+  pro: ProCard.nullable().describe('Null when that is you'),
+  request: only(RequestSummary, ['subcategoryId', 'status', 'hidden', 'expiresAt']),
+  acceptance: only(Acceptance, ['status', 'endReason', 'noteHidden']),
 });
 
 export const Notification = z.object({

@@ -1,5 +1,5 @@
 import { Refusal } from '@ilson/domain';
-import { Lru } from 'toad-cache';
+import { LruMap } from 'toad-cache';
 import { categoryById } from '../catalogue/index.js';
 import { addDismissal, listCardContents, listFeed, removeDismissal } from '../models/feed.js';
 import { findTrade } from '../models/pros.js';
@@ -13,16 +13,19 @@ const LAST_DAY = '9999-12-31';
 const REMEMBERED_CARDS = 10_000;
 
 export function createFeedService({ database, clock, act }) {
-  // A posted request cannot be edited, so its card is worked out once. Which cards a feed holds,
-  // and their counts of quotes, always come from the database.
-  const remembered = new Lru(REMEMBERED_CARDS);
+  // Nothing on a card can change but its count of quotes, so it is worked out once for each count.
+  // Which cards a feed holds, and their counts, always come from the database.
+  const remembered = new LruMap(REMEMBERED_CARDS);
 
   async function cardsFor(tx, rows) {
-    const cards = new Map(rows.map(({ id }) => [id, remembered.get(id)]));
-    const ids = [...cards.keys()].filter((id) => !cards.get(id));
+    const cards = rows.map(({ id }) => remembered.get(id));
+    const ids = rows
+      .filter(({ acceptCount }, at) => acceptCount !== cards[at]?.acceptCount)
+      .map(({ id }) => id);
     for (const request of ids.length > 0 ? await listCardContents(tx, { ids }) : []) {
-      cards.set(request.id, feedCardView(request));
-      remembered.set(request.id, cards.get(request.id));
+      const card = feedCardView(request);
+      cards[rows.findIndex(({ id }) => id === card.id)] = card;
+      remembered.set(card.id, card);
     }
     return cards;
   }
@@ -48,8 +51,7 @@ export function createFeedService({ database, clock, act }) {
         const now = clock.now();
         const filter = { proId: user.id, channels, dateFrom, dateTo, now };
         const rows = await listFeed(tx, { ...filter, ...bounds });
-        const cards = await cardsFor(tx, rows);
-        return pageOf(rows, bounds, ({ id, acceptCount }) => ({ ...cards.get(id), acceptCount }));
+        return pageOf(await cardsFor(tx, rows), bounds, (card) => card);
       });
     },
 

@@ -40,7 +40,7 @@ function keyAnswers({ subcategoryId, conditions }) {
   return answers;
 }
 
-/** A card as it is when posted. Whatever is in a feed is open and visible. */
+/** Whatever is in a feed is open and visible. */
 export const feedCardView = (request) => ({
   id: request.id,
   customerId: request.customerId,
@@ -52,7 +52,7 @@ export const feedCardView = (request) => ({
   timeSlot: request.timeSlot,
   status: 'open',
   hiredProId: null,
-  acceptCount: 0,
+  acceptCount: request.acceptCount,
   expiresAt: iso(request.expiresAt),
   hidden: false,
   conditions: keyAnswers(request),
@@ -64,19 +64,30 @@ export const feedCardView = (request) => ({
   closedAt: null,
 });
 
-export function quoteView(quote, request, now) {
+/** A quote ends with its request's time, whether or not that has been recorded. */
+export function quoteStandingView(quote, request, now) {
   const hasLapsed = quote.status === 'active' && statusAt(request, now) === 'expired';
   const lapse = LIFECYCLE.expire.otherQuotes;
+  return {
+    status: hasLapsed ? lapse.to : quote.status,
+    endReason: hasLapsed ? lapse.endReason : quote.endReason,
+    noteHidden: quote.noteHidden,
+  };
+}
+
+export function quoteView(quote, request, now) {
+  const { status, endReason, noteHidden } = quoteStandingView(quote, request, now);
   return {
     id: quote.id,
     requestId: quote.requestId,
     proId: quote.proId,
-    note: quote.noteHidden ? null : quote.note,
+    note: noteHidden ? null : quote.note,
+    noteHidden,
     priceKrw: quote.priceKrw,
     includes: quote.includes,
     revision: quote.revision,
-    status: hasLapsed ? lapse.to : quote.status,
-    endReason: hasLapsed ? lapse.endReason : quote.endReason,
+    status,
+    endReason,
     threadId: quote.threadId,
     createdAt: iso(quote.createdAt),
     updatedAt: iso(quote.updatedAt),
