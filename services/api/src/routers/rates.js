@@ -16,6 +16,7 @@ export const RATES = {
   upload: { max: 200, timeWindow: HOUR_MS },
   post: { max: 200, timeWindow: HOUR_MS },
   complaint: { max: 60, timeWindow: HOUR_MS },
+  handshake: { max: 300, timeWindow: MINUTE_MS },
   message: { max: 100, timeWindow: 10_000 },
   readMarker: { max: 300, timeWindow: 10_000 },
 };
@@ -43,7 +44,7 @@ export async function limitRates(app, { rateLimitScale }) {
   });
 }
 
-/** The same limiter for socket events. @returns `(user)`, which refuses beyond the rate */
+/** The same limiter for the socket. @returns `(user)`, which refuses beyond the rate */
 export function createEventLimit(app, name) {
   const count = app.createRateLimit(app.rateLimitFor(name));
   return async (user) => {

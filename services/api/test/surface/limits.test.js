@@ -4,6 +4,7 @@ import { before, test } from 'node:test';
 import { makeJpeg, requestBody, uploadForm } from '../cast.js';
 import { assertRefused } from '../client.js';
 import { describeApi } from '../harness.js';
+import { eventually } from '../operations/processes.js';
 
 const KB = 1024;
 const AS_JSON = { 'content-type': 'application/json' };
@@ -25,6 +26,14 @@ describeApi('limits', (server) => {
 
     await customer.patch('/me', { unknown: nested(7) });
     await assertRefused(customer.patch('/me', { unknown: nested(8) }), 'invalid');
+  });
+
+  test('a user has 50 sockets, and one that ends frees its place', async () => {
+    const user = await server.customer();
+    const sockets = await Promise.all(Array.from({ length: 50 }, () => user.connect()));
+    await assert.rejects(user.connect(), { message: 'too_often' });
+    sockets[0].socket.close();
+    await eventually(() => user.connect());
   });
 
   test('a frame holds 64 kB, and one that is larger or malformed ends only its connection', async () => {

@@ -26,11 +26,11 @@ async function assertAllows(stated, call, alreadyUsed = 0) {
 describeApi(
   'rates',
   (server) => {
-    let user;
-    before(async () => (user = await server.signIn()));
+    let user, eager;
+    before(async () => ([user, eager] = [await server.signIn(), await server.signIn()]));
 
     for (const [signature, stated] of Object.entries(ALLOWANCES)) {
-      const usedBySigningIn = signature.includes('/auth/') ? 1 : 0;
+      const usedBySigningIn = signature.includes('/auth/') ? 2 : 0;
       const call = async () => (await user.call(...signature.split(' '))).body;
       test(signature, () => assertAllows(stated, call, usedBySigningIn));
     }
@@ -39,6 +39,9 @@ describeApi(
       const urls = ['/me', '/threads', '/requests'];
       return assertAllows(1200, async (at) => (await user.call('GET', urls[at % 3])).body);
     });
+
+    test('handshakes', () =>
+      assertAllows(300, () => eager.connect().catch(({ message }) => ({ error: message }))));
 
     test('a user’s sockets share an allowance for each event', async () => {
       const devices = [await user.connect(), await user.connect()];

@@ -1,13 +1,17 @@
+import { Refusal } from '@ilson/domain';
 import { Server } from 'socket.io';
 import { createUnfinishedWork } from '../drain.js';
 import { toRefusal } from '../errors.js';
 import { isLocalRequest } from '../localOnly.js';
+import { createEventLimit } from '../rates.js';
 import { bearerToken } from '../security.js';
 import { createChatEvents } from './chatEvents.js';
-import { createDelivery, seat } from './rooms.js';
+import { countSocketsOf, createDelivery, seat } from './rooms.js';
 
 const MAX_FRAME_BYTES = 64 * 1024;
 const MAX_QUEUED_PACKETS = 1000;
+// Tabs and devices, and those that a lost signal left behind until their heartbeat is missed.
+const MAX_SOCKETS_PER_USER = 50;
 
 const tokenOf = ({ handshake }) => bearerToken(handshake.headers) ?? handshake.auth.token;
 
@@ -38,6 +42,7 @@ export async function serveSocket(app, { settings, clock, joinCluster }) {
   });
   const deliver = createDelivery(io);
   const answerChatEvents = createChatEvents(app, { clock, track });
+  const limitHandshakes = createEventLimit(app, 'handshake');
   const cutAll = () => Object.values(io.engine.clients).forEach(cut);
   const cluster = await joinCluster?.(io, { onEvents: deliver, onGap: cutAll, log: app.log });
 
@@ -45,6 +50,13 @@ export async function serveSocket(app, { settings, clock, joinCluster }) {
     const { id, tokenHash, sessionExpiresAt } = await auth.authenticate(tokenOf(socket));
     socket.data.user = { id, tokenHash, sessionExpiresAt };
     return pros.channelsFollowedBy(socket.data.user);
+  }
+
+  async function admit(socket) {
+    socket.data.channels = await identify(socket);
+    const { user } = socket.data;
+    await limitHandshakes(user);
+    if (countSocketsOf(io, user.id) >= MAX_SOCKETS_PER_USER) throw new Refusal('too_often');
   }
 
   /** A sign-out or a new profile during the handshake found this socket in no room yet. */
@@ -59,11 +71,8 @@ export async function serveSocket(app, { settings, clock, joinCluster }) {
   }
 
   io.use((socket, next) =>
-    track(identify(socket)).then(
-      (channels) => {
-        socket.data.channels = channels;
-        next();
-      },
+    track(admit(socket)).then(
+      () => next(),
       (error) => next(new Error(toRefusal(error, app.log).code)),
     ),
   );

@@ -3,6 +3,9 @@
 const userRoom = (userId) => `user:${userId}`;
 const tokenRoom = (tokenHash) => `token:${tokenHash}`;
 
+export const countSocketsOf = ({ sockets: namespace }, userId) =>
+  namespace.adapter.rooms.get(userRoom(userId))?.size ?? 0;
+
 /** Makes the socket's rooms those that its user should be in now. */
 export function seat(socket, channels) {
   const { id, tokenHash } = socket.data.user;
