@@ -86,6 +86,26 @@ test("the list follows the latest message, and points to the other mode's", asyn
   await expect(threadCards(page)).toHaveText([/이손님.*전문가님\?/]);
 });
 
+test('a room opens at once with what its row showed, and gains its terms', async ({
+  server,
+  open,
+}) => {
+  const { customer, threadId } = await server.deal();
+  const page = await openLive(open, customer, '/app/chats');
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route(`**/threads/${threadId}`, (route) => released.then(() => route.continue()));
+
+  await threadCards(page).click();
+  await expect(heading(page, '반짝 클린')).toBeVisible();
+  await expect(threadCards(page)).toHaveText(/견적 받는 중.*입주·이사 청소/);
+  await expect(composer(page)).toBeVisible();
+  await expect(button(page, '고용하기')).toBeHidden();
+  release();
+  await expect(threadCards(page)).toContainText('35만 원');
+  await expect(button(page, '고용하기')).toBeVisible();
+});
+
 test('the pinned step takes a deal from its quote to its review', async ({ server, open }) => {
   const { customer, pro, threadId } = await server.deal();
   const room = await openRoom(open, customer, threadId);

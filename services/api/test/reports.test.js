@@ -58,7 +58,11 @@ describeApi('reports', (server) => {
     const { customer, pro, request, quote, threadId } = await server.deal();
     const [{ id }] = await customer.messages(threadId);
     const revise = (priceKrw) => pro.patch(`/acceptances/${quote.id}`, { priceKrw });
-    const urls = [`/requests/${request.id}`, '/threads', `/threads/${threadId}/messages`];
+    const urls = [
+      `/requests/${request.id}`,
+      `/threads/${threadId}`,
+      `/threads/${threadId}/messages`,
+    ];
     const showsNote = (url) =>
       customer.get(url).then((body) => JSON.stringify(body).includes(quote.note));
     await revise(1000);

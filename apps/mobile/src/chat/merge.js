@@ -39,7 +39,7 @@ export const hideWhere = (messages, isHidden) =>
 /** Takes out what a fetched thread says is hidden. Hiding a quote hides every version's note. */
 export function censor(messages, { hiddenSeqs, acceptance }) {
   const shown = hideWhere(messages, ({ seq }) => hiddenSeqs.includes(seq));
-  if (acceptance.note !== null) return shown;
+  if (!acceptance.noteHidden) return shown;
   return revised(shown, (message) =>
     message.params?.note ? { ...message, params: { ...message.params, note: null } } : message,
   );
@@ -49,7 +49,7 @@ export function censor(messages, { hiddenSeqs, acceptance }) {
 export const isRestored = (message, { hiddenSeqs, acceptance }) =>
   message.hidden
     ? !hiddenSeqs.includes(message.seq)
-    : message.params?.note === null && acceptance.note !== null;
+    : message.params?.note === null && !acceptance.noteHidden;
 
 export const replace = (messages, copy) =>
   revised(messages, (message) => (message.seq === copy.seq ? copy : message));

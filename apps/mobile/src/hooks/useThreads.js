@@ -14,7 +14,7 @@ export function useThreads(mode) {
   });
 }
 
-/** Shows the chat list's copy until its own has loaded. */
+/** Until it has loaded, the chat list's row stands in, which lacks the request's and quote's terms. */
 export function useThread(id) {
   const queryClient = useQueryClient();
   return useQuery({

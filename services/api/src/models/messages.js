@@ -1,20 +1,25 @@
 import { sql } from 'kysely';
 import { inserter, query, queryOne, rowLimit, updater } from '../database/statement.js';
 
-export const MESSAGE_COLUMNS = [
+/** What a list of chats shows of a last message. */
+export const PREVIEW_COLUMNS = [
   'id',
-  'threadId',
   'seq',
   'senderId',
-  'clientId',
   'type',
   'body',
-  'imageKey',
   'event',
-  'params',
   'sentAt',
-  'readAt',
   'hidden',
+];
+
+export const MESSAGE_COLUMNS = [
+  ...PREVIEW_COLUMNS,
+  'threadId',
+  'clientId',
+  'imageKey',
+  'params',
+  'readAt',
 ];
 
 export const insertMessage = inserter('messages');

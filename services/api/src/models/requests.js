@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { inserter, query, queryOne, rowLimit, updater } from '../database/statement.js';
 import { personAs } from './users.js';
 
-/** What a list of chats shows of a request. */
+/** What a chat room shows of a request. */
 export const SUMMARY_COLUMNS = [
   'id',
   'customerId',

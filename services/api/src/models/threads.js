@@ -1,8 +1,17 @@
 // A thread is closed once it has a `closedReason`, and from `closesAt` on even before it has one.
+// Its `request…` and `quote…` columns are copies, changed in the same transaction as the originals.
 import { MODES } from '@ilson/domain';
 import { sql } from 'kysely';
-import { inserter, nested, query, queryOne, rowLimit, updater } from '../database/statement.js';
-import { MESSAGE_COLUMNS } from './messages.js';
+import {
+  inserter,
+  nested,
+  placeholdersFor,
+  query,
+  queryOne,
+  rowLimit,
+  updater,
+} from '../database/statement.js';
+import { MESSAGE_COLUMNS, PREVIEW_COLUMNS } from './messages.js';
 import { withProCard } from './pros.js';
 import { QUOTE_COLUMNS } from './quotes.js';
 import { isReviewed, SUMMARY_COLUMNS } from './requests.js';
@@ -30,37 +39,76 @@ export const findMembers = queryOne((db, $) =>
     .where('threads.id', '=', $.id),
 );
 
-const selectInFull = (db) =>
+const joinLastMessage = (select) =>
+  select.innerJoin('messages', 'messages.id', 'threads.lastMessageId');
+
+const WITH_MEMBER = {
+  customer: (select) =>
+    select
+      .innerJoin('users', 'users.id', 'threads.customerId')
+      .select(personAs('customer', 'users')),
+  pro: withProCard('threads.proId'),
+};
+
+export const findThread = queryOne((db, $) =>
   db
     .selectFrom('threads')
     .innerJoin('requests', 'requests.id', 'threads.requestId')
     .innerJoin('acceptances', joinQuote)
-    .innerJoin('messages', 'messages.id', 'threads.lastMessageId')
-    .innerJoin('users', 'users.id', 'threads.customerId')
-    .$call(withProCard('threads.proId'))
+    .$call(joinLastMessage)
+    .$call(WITH_MEMBER.customer)
+    .$call(WITH_MEMBER.pro)
     .selectAll('threads')
     .select([
       ...nested('request', 'requests', SUMMARY_COLUMNS),
       isReviewed.as('request:reviewed'),
       ...nested('quote', 'acceptances', QUOTE_COLUMNS),
       ...nested('lastMessage', 'messages', MESSAGE_COLUMNS),
-      ...personAs('customer', 'users'),
-    ]);
+    ])
+    .where('threads.id', '=', $.id),
+);
 
-export const findThread = queryOne((db, $) => selectInFull(db).where('threads.id', '=', $.id));
+const LISTED_COLUMNS = [
+  'threads.id',
+  'requestId',
+  'customerId',
+  'proId',
+  'closesAt',
+  'closedReason',
+  'lastSeq',
+  'customerReadSeq',
+  'proReadSeq',
+  'customerUnread',
+  'proUnread',
+  'hiddenSeqs',
+  'subcategoryId as request:subcategoryId',
+  'requestStatus as request:status',
+  'requestHidden as request:hidden',
+  'requestExpiresAt as request:expiresAt',
+  'quoteStatus as quote:status',
+  'quoteEndReason as quote:endReason',
+  'quoteNoteHidden as quote:noteHidden',
+  ...nested('lastMessage', 'messages', PREVIEW_COLUMNS),
+];
 
-const perSide = (declare) => Object.fromEntries(MODES.map((side) => [side, declare(side)]));
-
-/** `listThreads.customer` and `listThreads.pro`, by newest message. */
-export const listThreads = perSide((side) =>
+const listThreadsOf = (side, partner) =>
   query((db, $) =>
-    selectInFull(db)
-      .where(`threads.${side}Id`, '=', $.userId)
+    db
+      .selectFrom('threads')
+      .$call(joinLastMessage)
+      .$call(WITH_MEMBER[partner])
+      .select(LISTED_COLUMNS)
+      .where(`${side}Id`, '=', $.userId)
       .where('lastMessageId', '<', $.before)
       .orderBy('lastMessageId', 'desc')
       .limit(rowLimit),
-  ),
-);
+  );
+
+/** One side's threads by newest message, each with the other side's member. */
+export const listThreads = {
+  customer: listThreadsOf('customer', 'pro'),
+  pro: listThreadsOf('pro', 'customer'),
+};
 
 export const countUnreadMessages = queryOne((db, $) =>
   db.selectNoFrom(
@@ -102,6 +150,9 @@ export const listDueThreads = query((db, $) =>
     .limit(rowLimit),
 );
 
-export const scheduleClosing = query((db, $, { list }) =>
-  db.updateTable('threads').set({ closesAt: $.closesAt }).where('id', 'in', list($.ids)),
+export const updateThreadsOfRequest = query((db, $, { list }) =>
+  db
+    .updateTable('threads')
+    .set(placeholdersFor(['closesAt', 'requestStatus', 'requestHidden']))
+    .where('id', 'in', list($.ids)),
 );

@@ -1,6 +1,6 @@
 import { MODES } from '@ilson/domain';
 import * as z from 'zod';
-import { Messages, pageOf, Thread } from './replies.js';
+import { ListedThread, Messages, pageOf, Thread } from './replies.js';
 import { pageQuery, pageSize, queryNumber, route } from './route.js';
 
 const seq = queryNumber(0, 2 ** 31 - 1).optional();
@@ -14,7 +14,7 @@ export async function threadRoutes(app) {
     {
       summary: 'Your threads, by newest message',
       query: pageQuery.extend({ mode: z.enum(MODES).optional() }),
-      reply: pageOf(Thread),
+      reply: pageOf(ListedThread),
     },
     ({ user, query }) => chat.listThreads(user, query),
   );

@@ -13,7 +13,13 @@ import {
   lockThread,
   updateThread,
 } from '../models/threads.js';
-import { acknowledgementView, closedReasonAt, messageView, threadView } from '../views/chat.js';
+import {
+  acknowledgementView,
+  closedReasonAt,
+  listedThreadView,
+  messageView,
+  threadView,
+} from '../views/chat.js';
 import { iso } from '../views/instants.js';
 import { attachPhotos } from './attachments.js';
 import {
@@ -32,7 +38,7 @@ const BEYOND_EVERY_SEQ = 2 ** 31 - 1;
 /** The user's side of a thread. To an outsider, the thread does not exist. */
 const memberSide = (thread, user) => found(sideOf(found(thread), user.id));
 
-const newestFirst = (a, b) => (a.lastMessageId < b.lastMessageId ? 1 : -1);
+const newestFirst = (a, b) => (a.lastMessage.id < b.lastMessage.id ? 1 : -1);
 
 async function deliver(tx, sender, { threadId, ...content }) {
   const thread = await lockThread(tx, { id: threadId });
@@ -70,8 +76,8 @@ export function createChatService({ database, clock, transact, actEvenIfSuspende
           rows.push(...(await listThreads[side](tx, { userId: user.id, ...bounds })));
         }
         const now = clock.now();
-        const view = (thread) => threadView(thread, user.id, now);
-        return pageOf(rows.sort(newestFirst), bounds, view, (thread) => thread.lastMessageId);
+        const view = (thread) => listedThreadView(thread, user.id, now);
+        return pageOf(rows.sort(newestFirst), bounds, view, (thread) => thread.lastMessage.id);
       }),
 
     async getThread(user, id) {

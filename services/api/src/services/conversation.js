@@ -2,6 +2,7 @@
 import { LIMITS, MODES } from '@ilson/domain';
 import { BEFORE_EVERY_ID, newId } from '../models/ids.js';
 import { countUnreadAfter, insertMessage } from '../models/messages.js';
+import { updateQuote } from '../models/quotes.js';
 import { closeThread, insertThread, updateThread } from '../models/threads.js';
 import { messageView } from '../views/chat.js';
 
@@ -16,9 +17,31 @@ export const otherSide = (side) => (side === 'pro' ? 'customer' : 'pro');
 export const nameOn = (side, actor) => (side === 'pro' ? actor.businessName : actor.displayName);
 
 /** When a request's threads close, as far as is known. A job under way has no end yet. */
-export function closingTimeOf({ status, expiresAt, closedAt }) {
+function closingTimeOf({ status, expiresAt, closedAt }) {
   if (status === 'in_progress') return null;
   return (closedAt ?? expiresAt) + LIMITS.threadAfterlifeMs;
+}
+
+/** The columns of a thread that follow its request. */
+export const followingRequest = (request) => ({
+  closesAt: closingTimeOf(request),
+  requestStatus: request.status,
+  requestHidden: request.hidden,
+  requestExpiresAt: request.expiresAt,
+});
+
+/** The columns of a thread that follow its quote. */
+export const followingQuote = ({ status, endReason, noteHidden }) => ({
+  quoteStatus: status,
+  quoteEndReason: endReason,
+  quoteNoteHidden: noteHidden,
+});
+
+/** The one way to change a quote, which keeps its thread in step with it. */
+export async function changeQuote(tx, quote, changes) {
+  const changed = await updateQuote(tx, quote, changes);
+  await updateThread(tx, { id: quote.threadId }, followingQuote(changed));
+  return changed;
 }
 
 export const openThread = (tx, request, quote) =>
@@ -28,7 +51,8 @@ export const openThread = (tx, request, quote) =>
     customerId: request.customerId,
     proId: quote.proId,
     subcategoryId: request.subcategoryId,
-    closesAt: closingTimeOf(request),
+    ...followingRequest(request),
+    ...followingQuote(quote),
     lastSeq: 0,
     lastMessageId: BEFORE_EVERY_ID,
     customerReadSeq: 0,

@@ -1,9 +1,9 @@
 // Carries out the moves of the domain's LIFECYCLE table. No status changes anywhere else.
 import { isClosedStatus, LIFECYCLE, Refusal, statusAt, whyNot } from '@ilson/domain';
 import { countCompletedJob } from '../models/pros.js';
-import { insertQuote, updateQuote } from '../models/quotes.js';
-import { lockThread, scheduleClosing } from '../models/threads.js';
-import { appendMessage, closingTimeOf, endThread, nameOn, openThread } from './conversation.js';
+import { insertQuote } from '../models/quotes.js';
+import { lockThread } from '../models/threads.js';
+import { appendMessage, changeQuote, endThread, nameOn, openThread } from './conversation.js';
 import { changeRequest } from './listings.js';
 import { findDeal, lockDeal } from './requestAccess.js';
 
@@ -68,7 +68,7 @@ async function leaveSystemMessage(tx, quote, event, actor) {
 }
 
 async function saveQuote(tx, request, quote, changes) {
-  if (quote.status) return updateQuote(tx, quote, changes);
+  if (quote.status) return changeQuote(tx, quote, changes);
   const created = { ...quote, ...changes };
   await insertQuote(tx, created);
   await openThread(tx, request, created);
@@ -121,10 +121,6 @@ export async function makeMove(tx, action, deal, mover, terms = {}) {
   const changes = requestChanges(deal.request, move, quotes, tx.now);
   const request = await changeRequest(tx, { request: deal.request, quotes }, changes);
   if (move.by !== 'customer') await notifyCustomer(tx, request, mover, move.event);
-  if (changes.status) {
-    const ids = quotes.map((quote) => quote.threadId);
-    await scheduleClosing(tx, { ids, closesAt: closingTimeOf(request) });
-  }
   if (changes.status !== 'completed') return { request, quotes };
   await countCompletedJob(tx, { proId: request.hiredProId });
   return findDeal(tx, request.id);

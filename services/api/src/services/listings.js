@@ -1,7 +1,9 @@
 import { LIMITS } from '@ilson/domain';
 import { addListings, removeListings } from '../models/feed.js';
 import { updateRequest } from '../models/requests.js';
+import { updateThreadsOfRequest } from '../models/threads.js';
 import { requestChannels } from './channels.js';
+import { followingRequest } from './conversation.js';
 
 const isListed = ({ status, hidden, customerSuspended, acceptCount }) =>
   status === 'open' && !hidden && !customerSuspended && acceptCount < LIMITS.activeQuotes;
@@ -24,13 +26,17 @@ export async function listNewRequest(tx, request) {
 }
 
 /**
- * The one way to change a locked request, which keeps the feeds in step with it.
+ * The one way to change a locked request, which keeps the feeds and its threads in step with it.
  * @param quotes the request's quotes, whose pros hear of the change along with the customer
  */
 export async function changeRequest(tx, { request, quotes }, changes) {
   const changed = await updateRequest(tx, request, changes);
   if (isListed(changed) !== isListed(request)) {
     await (isListed(changed) ? addListings : removeListings)(tx, listingOf(changed));
+  }
+  if (changed.status !== request.status || changed.hidden !== request.hidden) {
+    const ids = quotes.map((quote) => quote.threadId);
+    await updateThreadsOfRequest(tx, { ids, ...followingRequest(changed) });
   }
   const userIds = [request.customerId, ...quotes.map((quote) => quote.proId)];
   tx.tell(userIds, 'request.changed', { requestId: request.id });

@@ -4,12 +4,12 @@
 import { categoryById } from '../catalogue/index.js';
 import { findHiddenQuoteMessage, findMessage, updateMessage } from '../models/messages.js';
 import { findProfile } from '../models/pros.js';
-import { findQuoteOfPro, updateQuote } from '../models/quotes.js';
+import { findQuoteOfPro } from '../models/quotes.js';
 import { lockReview } from '../models/reviews.js';
 import { findMembers, lockThread, updateThread } from '../models/threads.js';
 import { lockUser } from '../models/users.js';
 import { messageView } from '../views/chat.js';
-import { countUnread, membersOf } from './conversation.js';
+import { changeQuote, countUnread, membersOf } from './conversation.js';
 import { changeRequest } from './listings.js';
 import { lockDeal } from './requestAccess.js';
 import { changeReview } from './reviews.js';
@@ -27,7 +27,7 @@ const typedAnswersOf = ({ subcategoryId, conditions }) =>
 async function updateNoteHidden(tx, thread) {
   const noteHidden = (await findHiddenQuoteMessage(tx, { threadId: thread.id })) !== null;
   tx.tell(membersOf(thread), 'request.changed', { requestId: thread.requestId });
-  return updateQuote(tx, await findQuoteOfPro(tx, thread), { noteHidden });
+  return changeQuote(tx, await findQuoteOfPro(tx, thread), { noteHidden });
 }
 
 async function setMessageHidden(tx, { id, threadId }, hidden) {

@@ -1,28 +1,34 @@
+import { statusAt } from '@ilson/domain';
 import { iso } from './instants.js';
 import { personView, proCardView } from './people.js';
-import { quoteView, requestSummaryView } from './requests.js';
+import { quoteStandingView, quoteView, requestSummaryView } from './requests.js';
 
 function paramsOf({ hidden, params }, noteHidden) {
   if (hidden) return null;
   return noteHidden && params?.note ? { ...params, note: null } : params;
 }
 
-/** @param quote the thread's quote, whose hidden note is left out of every message that has it */
-export const messageView = (message, quote) => ({
+const previewView = (message) => ({
   id: message.id,
-  threadId: message.threadId,
   seq: message.seq,
   senderId: message.senderId,
-  clientId: message.clientId,
   type: message.type,
   body: message.hidden ? null : message.body,
-  imageKey: message.hidden ? null : message.imageKey,
   event: message.event,
-  params: paramsOf(message, quote?.noteHidden),
   sentAt: iso(message.sentAt),
-  readAt: iso(message.readAt),
   hidden: message.hidden,
 });
+
+/** @param quote the thread's quote, whose hidden note is left out of every message that has it */
+export function messageView(message, quote) {
+  const view = previewView(message);
+  view.threadId = message.threadId;
+  view.clientId = message.clientId;
+  view.imageKey = message.hidden ? null : message.imageKey;
+  view.params = paramsOf(message, quote?.noteHidden);
+  view.readAt = iso(message.readAt);
+  return view;
+}
 
 export const acknowledgementView = ({ clientId, id, sentAt, seq }) => ({
   clientId,
@@ -36,9 +42,10 @@ export function closedReasonAt({ closedReason, closesAt }, now) {
   return closedReason ?? (closesAt !== null && closesAt <= now ? 'time_passed' : null);
 }
 
-export function threadView(thread, viewerId, now) {
+export function listedThreadView(thread, viewerId, now) {
+  const { request, customer, pro } = thread;
   const closedReason = closedReasonAt(thread, now);
-  const lastMessage = messageView(thread.lastMessage, thread.quote);
+  const lastMessage = previewView(thread.lastMessage);
   return {
     id: thread.id,
     requestId: thread.requestId,
@@ -53,11 +60,23 @@ export function threadView(thread, viewerId, now) {
     hiddenSeqs: thread.hiddenSeqs,
     customerReadSeq: thread.customerReadSeq,
     proReadSeq: thread.proReadSeq,
-    customer: personView(thread.customer),
-    pro: proCardView(thread.pro),
-    request: Object.assign(requestSummaryView(thread.request, now), {
-      reviewed: thread.request.reviewed,
-    }),
-    acceptance: quoteView(thread.quote, thread.request, now),
+    customer: customer ? personView(customer) : null,
+    pro: pro ? proCardView(pro) : null,
+    request: {
+      subcategoryId: request.subcategoryId,
+      status: statusAt(request, now),
+      hidden: request.hidden,
+      expiresAt: iso(request.expiresAt),
+    },
+    acceptance: quoteStandingView(thread.quote, request, now),
   };
+}
+
+export function threadView(thread, viewerId, now) {
+  const { request, quote } = thread;
+  return Object.assign(listedThreadView(thread, viewerId, now), {
+    lastMessage: messageView(thread.lastMessage, quote),
+    request: Object.assign(requestSummaryView(request, now), { reviewed: request.reviewed }),
+    acceptance: quoteView(quote, request, now),
+  });
 }

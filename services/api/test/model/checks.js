@@ -68,13 +68,19 @@ export async function checkDetail(user, request) {
 
 export async function checkThreads(world, user) {
   const threads = await user.api.getAll('/threads', 100);
-  const seen = threads.map(({ id, acceptance, closed, unreadCount }) => [
+  const seen = threads.map(({ id, request, acceptance, closed, unreadCount }) => [
     id,
-    [acceptance.status, closed, unreadCount],
+    [request.status, request.hidden, acceptance.status, closed, unreadCount],
   ]);
   const expected = sidesOf(world, user).map(({ request, quote, side }) => [
     quote.threadId,
-    [quote.status, isThreadClosed(world, request, quote), quote.unread[side]],
+    [
+      request.status,
+      request.hidden,
+      quote.status,
+      isThreadClosed(world, request, quote),
+      quote.unread[side],
+    ],
   ]);
   assert.deepEqual(new Map(seen), new Map(expected));
 

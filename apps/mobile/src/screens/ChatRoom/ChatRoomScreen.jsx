@@ -12,7 +12,7 @@ import CustomerSheet from './CustomerSheet';
 import DealBar from './DealBar/DealBar';
 import MessageList from './MessageList/MessageList';
 
-function Room({ thread, conversation, navigation }) {
+function Room({ thread, hasTerms, conversation, navigation }) {
   const { t } = useTranslation();
   const format = useFormat();
   const me = useMe();
@@ -46,7 +46,7 @@ function Room({ thread, conversation, navigation }) {
   );
   return (
     <Screen header={header}>
-      <DealBar thread={thread} side={side} />
+      <DealBar thread={thread} side={side} hasTerms={hasTerms} />
       <MessageList ref={list} thread={thread} conversation={conversation} />
       {whyReadOnly ? (
         <Notice strip tone="neutral" icon="lock-closed" message={t(`roomClosed.${whyReadOnly}`)} />
@@ -66,7 +66,8 @@ export default function ChatRoomScreen({ route, navigation }) {
   const thread = useThread(threadId);
   const conversation = useConversation(threadId);
   if (thread.data) {
-    return <Room key={threadId} thread={thread.data} {...{ conversation, navigation }} />;
+    const hasTerms = !thread.isPlaceholderData;
+    return <Room key={threadId} thread={thread.data} {...{ hasTerms, conversation, navigation }} />;
   }
   return (
     <Screen header={<Header title={t('tabs.Chats')} />}>

@@ -22,7 +22,7 @@ export default function CustomerSheet({ thread, onClose }) {
           <Stack gap="xs" style={layout.fill}>
             <Text variant="strong">{format.personName(thread.customer)}</Text>
             <Text variant="detail" color="soft">
-              {format.place(thread.request)}
+              {thread.request.regionCode && format.place(thread.request)}
             </Text>
           </Stack>
         </Row>

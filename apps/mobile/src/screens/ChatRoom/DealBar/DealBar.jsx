@@ -11,6 +11,9 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { layout } from '../../../theme';
 import styles from './DealBar.styles';
 
+// Keeps a line's height, so that nothing moves when its text arrives.
+const BLANK = '\u00a0';
+
 /** The one step that moves this thread's deal on, as a button's props, or null. */
 function useNextStep({ request, acceptance, pro }, side, onRevise) {
   const { t } = useTranslation();
@@ -30,22 +33,37 @@ function useNextStep({ request, acceptance, pro }, side, onRevise) {
   return null;
 }
 
-/** The request and its quote, pinned above the messages. */
-export default function DealBar({ thread, side }) {
+function NextStep({ thread, side }) {
+  const isOnline = useIsOnline();
+  const [isRevising, setIsRevising] = useState(false);
+  const nextStep = useNextStep(thread, side, () => setIsRevising(true));
+  return (
+    <>
+      {nextStep && <Button small disabled={!isOnline} style={styles.step} {...nextStep} />}
+      {isRevising && (
+        <QuoteSheet
+          request={thread.request}
+          quote={thread.acceptance}
+          onClose={() => setIsRevising(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** The request and its quote, pinned above the messages. Their terms may still be on their way. */
+export default function DealBar({ thread, side, hasTerms }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const { request, acceptance } = thread;
   const subcategory = useCatalogue().find(request.subcategoryId);
-  const [isRevising, setIsRevising] = useState(false);
-  const nextStep = useNextStep(thread, side, () => setIsRevising(true));
 
   return (
     <Row wrap style={styles.bar}>
       <Touchable
         accessibilityHint={t('room.seeRequest')}
-        onPress={() => navigation.navigate('RequestDetail', { requestId: request.id })}
+        onPress={() => navigation.navigate('RequestDetail', { requestId: thread.requestId })}
         style={styles.summary}
       >
         <Stack gap="xs">
@@ -57,15 +75,14 @@ export default function DealBar({ thread, side }) {
             <Icon name="chevron-forward" size={14} color="muted" />
           </Row>
           <Text variant="meta" color="soft" numberOfLines={1} style={layout.shrink}>
-            <Text variant="label">{format.price(acceptance.priceKrw, subcategory?.priceUnit)}</Text>
-            {` · ${format.schedule(request)}`}
+            <Text variant="label">
+              {hasTerms ? format.price(acceptance.priceKrw, subcategory?.priceUnit) : BLANK}
+            </Text>
+            {hasTerms && ` · ${format.schedule(request)}`}
           </Text>
         </Stack>
       </Touchable>
-      {nextStep && <Button small disabled={!isOnline} style={styles.step} {...nextStep} />}
-      {isRevising && (
-        <QuoteSheet request={request} quote={acceptance} onClose={() => setIsRevising(false)} />
-      )}
+      {hasTerms && <NextStep thread={thread} side={side} />}
     </Row>
   );
 }
