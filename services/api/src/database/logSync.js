@@ -1,7 +1,15 @@
 // Left to itself, SQLite syncs its log inside each commit, and the event loop waits for the disk.
 // This makes the same system call on Node's thread pool, so only those concerned wait for it.
 import { open } from 'node:fs/promises';
-import { Refusal } from '@ilson/domain';
+
+/**
+ * The system may drop what it failed to sync, and later commits would rest on that. Only a fresh
+ * start checks the log, so the process stops as it is, as PostgreSQL does.
+ */
+function stopForGood(error) {
+  console.error(`ilson: The disk failed to sync the database, so this stops: ${error.message}`);
+  process.exit(1);
+}
 
 /**
  * Takes over the syncing of `handle`'s commits. Whoever commits must call `committed()`, and must
@@ -12,17 +20,15 @@ export async function syncInBackground(handle) {
   const log = await open(`${handle.name}-wal`, 'r+');
   // SQLite still syncs around checkpoints, and when the log starts over.
   handle.pragma('synchronous = NORMAL');
-  let latest = Promise.resolve();
   let isQueued = false;
-  let failure = null;
 
-  async function sync() {
+  function sync() {
     isQueued = false;
-    await log.datasync().catch((cause) => {
-      failure = Object.assign(new Refusal('database_unavailable'), { cause });
-      throw failure;
-    });
+    return log.datasync().catch(stopForGood);
   }
+
+  // A process that was killed may have left a commit unsynced.
+  let latest = sync();
 
   return {
     /** A sync that is under way may have missed this commit, so it shares the next one. */
@@ -33,11 +39,6 @@ export async function syncInBackground(handle) {
 
     synced: () => latest,
 
-    /** The system may drop what it failed to sync, and a later sync would succeed without it. */
-    refuseAfterFailure() {
-      if (failure) throw failure;
-    },
-
-    close: () => Promise.allSettled([latest]).then(() => log.close()),
+    close: () => latest.then(() => log.close()),
   };
 }

@@ -26,6 +26,7 @@ function prepare(handle, text) {
 function connect(file) {
   const handle = new Sqlite(file);
   handle.pragma('journal_mode = WAL');
+  // For migrations. After them, logSync.js takes over.
   handle.pragma('synchronous = FULL');
   handle.pragma('temp_store = MEMORY');
   handle.pragma(`cache_size = -${PAGE_CACHE_KB}`);
@@ -105,7 +106,6 @@ export async function openSqlite(file) {
   const batchesOf = (maxSize, runTogether) =>
     createBatches(maxSize, (works) =>
       inTurn(async () => {
-        log.refuseAfterFailure();
         const outcomes = await runTogether(connection, works);
         return outcomes.map((outcome) => log.synced().then(() => resultOf(outcome)));
       }),

@@ -59,6 +59,25 @@ for (const database of DATABASES) {
   });
 }
 
+test('a sync that fails is never acknowledged, and stops the server', async (t) => {
+  const deployment = await createDeployment(t);
+  const fault = path.join(deployment.dataDir, 'fault');
+  const failingDisk = new URL('failingDisk.js', import.meta.url);
+  const server = await deployment.serve({
+    env: { NODE_OPTIONS: `--import=${failingDisk}`, FAIL_SYNCS_WHILE_EXISTS: fault },
+  });
+  const customer = await server.customer();
+  const kept = await customer.postRequest();
+  await writeFile(fault, '');
+  await assert.rejects(customer.postRequest(), /fetch failed/);
+  const { code, stderr } = await server.ended();
+  assert.deepEqual([code, /failed to sync.*EIO/.test(stderr)], [1, true]);
+
+  await rm(fault);
+  await server.start();
+  assert.equal((await customer.get(`/requests/${kept.id}`)).status, 'open');
+});
+
 test('a photo that cannot be written is refused and logged, and the server carries on', async (t) => {
   const deployment = await createDeployment(t);
   const server = await deployment.serve();

@@ -82,6 +82,8 @@ export async function createDeployment(t, { database = 'sqlite', env: sharedEnv 
         return running.ended;
       },
 
+      ended: () => running.ended,
+
       /** The same person, calling this process. */
       as: (person) => createClient(server, person.token),
     };
