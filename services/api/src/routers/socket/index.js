@@ -63,7 +63,8 @@ export async function serveSocket(app, { settings, clock, joinCluster }) {
   async function checkAgain(socket) {
     try {
       const channels = await identify(socket);
-      if (socket.connected) seat(socket, channels);
+      // An event that has seated it meanwhile may be newer than this read.
+      if (socket.connected && !socket.data.isSeatedByEvent) seat(socket, channels);
     } catch (error) {
       if (toRefusal(error, app.log).code === 'signed_out') socket.disconnect(true);
       else cut(socket.conn);

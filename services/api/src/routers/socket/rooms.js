@@ -30,7 +30,10 @@ export function createDelivery({ sockets: namespace }) {
     },
 
     profileChanged({ userId, channels }) {
-      for (const socket of socketsIn(userRoom(userId))) seat(socket, channels);
+      for (const socket of socketsIn(userRoom(userId))) {
+        socket.data.isSeatedByEvent = true;
+        seat(socket, channels);
+      }
     },
 
     signedOut({ userId, tokenHash }) {
