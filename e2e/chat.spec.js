@@ -86,7 +86,7 @@ test("the list follows the latest message, and points to the other mode's", asyn
   await expect(threadCards(page)).toHaveText([/이손님.*전문가님\?/]);
 });
 
-test('a room opens at once with what its row showed, and gains its terms', async ({
+test('a room opens at once with what its row showed, and then offers its next step', async ({
   server,
   open,
 }) => {
@@ -98,11 +98,10 @@ test('a room opens at once with what its row showed, and gains its terms', async
 
   await threadCards(page).click();
   await expect(heading(page, '반짝 클린')).toBeVisible();
-  await expect(threadCards(page)).toHaveText(/견적 받는 중.*입주·이사 청소/);
+  await expect(threadCards(page)).toHaveText(/견적 받는 중.*입주·이사 청소.*35만 원/);
   await expect(composer(page)).toBeVisible();
   await expect(button(page, '고용하기')).toBeHidden();
   release();
-  await expect(threadCards(page)).toContainText('35만 원');
   await expect(button(page, '고용하기')).toBeVisible();
 });
 

@@ -22,6 +22,7 @@ describeApi('migrations', (server) => {
       deals.push(await server.deal(stage, { pro }));
     }
     const [withdrawn, hidden, censored] = deals;
+    await pro.patch(`/acceptances/${hidden.quote.id}`, { priceKrw: 1000 });
     await pro.post(`/acceptances/${withdrawn.quote.id}/withdraw`);
     await server.moderate('request', hidden.request.id, 'hide');
     await server.moderate('message', (await pro.messages(censored.threadId))[0].id, 'hide');
@@ -38,6 +39,8 @@ describeApi('migrations', (server) => {
       'quoteStatus',
       'quoteEndReason',
       'quoteNoteHidden',
+      'quoteRevision',
+      'quotePriceKrw',
     ]);
     await server.restart();
     assert.deepEqual(await pro.getAll('/threads'), listed);

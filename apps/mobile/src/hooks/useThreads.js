@@ -14,7 +14,7 @@ export function useThreads(mode) {
   });
 }
 
-/** Until it has loaded, the chat list's row stands in, which lacks the request's and quote's terms. */
+/** Until it has loaded, the chat list's row stands in, with less of the request and quote. */
 export function useThread(id) {
   const queryClient = useQueryClient();
   return useQuery({

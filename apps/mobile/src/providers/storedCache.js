@@ -7,7 +7,7 @@ const MAX_CHARACTERS = 650_000;
 
 const MAX_PAGES = 5;
 
-// Raise this when a reply's shape changes: a cache of another version is refetched, not read.
+// Raise this when the app would misread older replies: another version is refetched, not read.
 const CACHE_VERSION = '1';
 
 // The app cannot start without the first, and the others lead to everything else.

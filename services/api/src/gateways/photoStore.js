@@ -5,7 +5,7 @@ import pLimit from 'p-limit';
 import { makeFolder, writeDurably } from './durableFiles.js';
 import { normalisePhoto } from './photoCodec.js';
 
-// Node has four worker threads. Uploads get two, so that no commit or read waits behind them.
+// Node has four worker threads. Decoding gets two, which leaves two for commits and reads.
 const oneOfTwoWorkers = pLimit(2);
 
 const storageFailure = (cause) => Object.assign(new Refusal('storage_unavailable'), { cause });

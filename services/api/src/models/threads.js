@@ -2,15 +2,7 @@
 // Its `request…` and `quote…` columns are copies, changed in the same transaction as the originals.
 import { MODES } from '@ilson/domain';
 import { sql } from 'kysely';
-import {
-  inserter,
-  nested,
-  placeholdersFor,
-  query,
-  queryOne,
-  rowLimit,
-  updater,
-} from '../database/statement.js';
+import { inserter, nested, query, queryOne, rowLimit, updater } from '../database/statement.js';
 import { MESSAGE_COLUMNS, PREVIEW_COLUMNS } from './messages.js';
 import { withProCard } from './pros.js';
 import { QUOTE_COLUMNS } from './quotes.js';
@@ -88,6 +80,8 @@ const LISTED_COLUMNS = [
   'quoteStatus as quote:status',
   'quoteEndReason as quote:endReason',
   'quoteNoteHidden as quote:noteHidden',
+  'quoteRevision as quote:revision',
+  'quotePriceKrw as quote:priceKrw',
   ...nested('lastMessage', 'messages', PREVIEW_COLUMNS),
 ];
 
@@ -148,11 +142,4 @@ export const listDueThreads = query((db, $) =>
     .where('closedReason', 'is', null)
     .where('closesAt', '<=', $.now)
     .limit(rowLimit),
-);
-
-export const updateThreadsOfRequest = query((db, $, { list }) =>
-  db
-    .updateTable('threads')
-    .set(placeholdersFor(['closesAt', 'requestStatus', 'requestHidden']))
-    .where('id', 'in', list($.ids)),
 );

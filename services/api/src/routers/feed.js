@@ -9,6 +9,7 @@ const feedQuery = pageQuery.extend({
 });
 
 // The service gives out the same object for as long as a card is unchanged, so its JSON is kept too.
+// The reply's schema therefore only documents this route: a card is sent just as its view made it.
 const encodedCards = new WeakMap();
 
 /** A card's JSON in UTF-8, a byte to a character, which can be joined and sent without encoding. */

@@ -242,7 +242,7 @@ export const ListedThread = Thread.extend({
   customer: Person.nullable().describe('Null when that is you'),
   pro: ProCard.nullable().describe('Null when that is you'),
   request: only(RequestSummary, ['subcategoryId', 'status', 'hidden', 'expiresAt']),
-  acceptance: only(Acceptance, ['status', 'endReason', 'noteHidden']),
+  acceptance: only(Acceptance, ['status', 'endReason', 'noteHidden', 'revision', 'priceKrw']),
 });
 
 export const Notification = z.object({

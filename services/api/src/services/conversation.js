@@ -31,10 +31,12 @@ export const followingRequest = (request) => ({
 });
 
 /** The columns of a thread that follow its quote. */
-export const followingQuote = ({ status, endReason, noteHidden }) => ({
-  quoteStatus: status,
-  quoteEndReason: endReason,
-  quoteNoteHidden: noteHidden,
+export const followingQuote = (quote) => ({
+  quoteStatus: quote.status,
+  quoteEndReason: quote.endReason,
+  quoteNoteHidden: quote.noteHidden,
+  quoteRevision: quote.revision,
+  quotePriceKrw: quote.priceKrw,
 });
 
 /** The one way to change a quote, which keeps its thread in step with it. */

@@ -1,7 +1,8 @@
+import { isDeepStrictEqual } from 'node:util';
 import { LIMITS } from '@ilson/domain';
 import { addListings, removeListings } from '../models/feed.js';
 import { updateRequest } from '../models/requests.js';
-import { updateThreadsOfRequest } from '../models/threads.js';
+import { updateThread } from '../models/threads.js';
 import { requestChannels } from './channels.js';
 import { followingRequest } from './conversation.js';
 
@@ -34,9 +35,9 @@ export async function changeRequest(tx, { request, quotes }, changes) {
   if (isListed(changed) !== isListed(request)) {
     await (isListed(changed) ? addListings : removeListings)(tx, listingOf(changed));
   }
-  if (changed.status !== request.status || changed.hidden !== request.hidden) {
-    const ids = quotes.map((quote) => quote.threadId);
-    await updateThreadsOfRequest(tx, { ids, ...followingRequest(changed) });
+  const copies = followingRequest(changed);
+  if (!isDeepStrictEqual(copies, followingRequest(request))) {
+    for (const { threadId } of quotes) await updateThread(tx, { id: threadId }, copies);
   }
   const userIds = [request.customerId, ...quotes.map((quote) => quote.proId)];
   tx.tell(userIds, 'request.changed', { requestId: request.id });

@@ -1,7 +1,7 @@
 import { statusAt } from '@ilson/domain';
 import { iso } from './instants.js';
 import { personView, proCardView } from './people.js';
-import { quoteStandingView, quoteView, requestSummaryView } from './requests.js';
+import { quoteSummaryView, quoteView, requestSummaryView } from './requests.js';
 
 function paramsOf({ hidden, params }, noteHidden) {
   if (hidden) return null;
@@ -68,7 +68,7 @@ export function listedThreadView(thread, viewerId, now) {
       hidden: request.hidden,
       expiresAt: iso(request.expiresAt),
     },
-    acceptance: quoteStandingView(thread.quote, request, now),
+    acceptance: quoteSummaryView(thread.quote, request, now),
   };
 }
 

@@ -65,33 +65,29 @@ export const feedCardView = (request) => ({
 });
 
 /** A quote ends with its request's time, whether or not that has been recorded. */
-export function quoteStandingView(quote, request, now) {
+export function quoteSummaryView(quote, request, now) {
   const hasLapsed = quote.status === 'active' && statusAt(request, now) === 'expired';
   const lapse = LIFECYCLE.expire.otherQuotes;
   return {
     status: hasLapsed ? lapse.to : quote.status,
     endReason: hasLapsed ? lapse.endReason : quote.endReason,
     noteHidden: quote.noteHidden,
+    revision: quote.revision,
+    priceKrw: quote.priceKrw,
   };
 }
 
 export function quoteView(quote, request, now) {
-  const { status, endReason, noteHidden } = quoteStandingView(quote, request, now);
-  return {
-    id: quote.id,
-    requestId: quote.requestId,
-    proId: quote.proId,
-    note: noteHidden ? null : quote.note,
-    noteHidden,
-    priceKrw: quote.priceKrw,
-    includes: quote.includes,
-    revision: quote.revision,
-    status,
-    endReason,
-    threadId: quote.threadId,
-    createdAt: iso(quote.createdAt),
-    updatedAt: iso(quote.updatedAt),
-  };
+  const view = quoteSummaryView(quote, request, now);
+  view.id = quote.id;
+  view.requestId = quote.requestId;
+  view.proId = quote.proId;
+  view.note = quote.noteHidden ? null : quote.note;
+  view.includes = quote.includes;
+  view.threadId = quote.threadId;
+  view.createdAt = iso(quote.createdAt);
+  view.updatedAt = iso(quote.updatedAt);
+  return view;
 }
 
 /** A review's author always sees it; the reviewed pro, unless it is hidden. */

@@ -70,7 +70,15 @@ export async function checkThreads(world, user) {
   const threads = await user.api.getAll('/threads', 100);
   const seen = threads.map(({ id, request, acceptance, closed, unreadCount }) => [
     id,
-    [request.status, request.hidden, acceptance.status, closed, unreadCount],
+    [
+      request.status,
+      request.hidden,
+      acceptance.status,
+      acceptance.priceKrw,
+      acceptance.revision,
+      closed,
+      unreadCount,
+    ],
   ]);
   const expected = sidesOf(world, user).map(({ request, quote, side }) => [
     quote.threadId,
@@ -78,6 +86,8 @@ export async function checkThreads(world, user) {
       request.status,
       request.hidden,
       quote.status,
+      quote.price,
+      quote.revision,
       isThreadClosed(world, request, quote),
       quote.unread[side],
     ],

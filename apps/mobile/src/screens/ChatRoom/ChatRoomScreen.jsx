@@ -12,7 +12,7 @@ import CustomerSheet from './CustomerSheet';
 import DealBar from './DealBar/DealBar';
 import MessageList from './MessageList/MessageList';
 
-function Room({ thread, hasTerms, conversation, navigation }) {
+function Room({ thread, isWhole, conversation, navigation }) {
   const { t } = useTranslation();
   const format = useFormat();
   const me = useMe();
@@ -46,7 +46,7 @@ function Room({ thread, hasTerms, conversation, navigation }) {
   );
   return (
     <Screen header={header}>
-      <DealBar thread={thread} side={side} hasTerms={hasTerms} />
+      <DealBar thread={thread} side={side} isWhole={isWhole} />
       <MessageList ref={list} thread={thread} conversation={conversation} />
       {whyReadOnly ? (
         <Notice strip tone="neutral" icon="lock-closed" message={t(`roomClosed.${whyReadOnly}`)} />
@@ -66,8 +66,8 @@ export default function ChatRoomScreen({ route, navigation }) {
   const thread = useThread(threadId);
   const conversation = useConversation(threadId);
   if (thread.data) {
-    const hasTerms = !thread.isPlaceholderData;
-    return <Room key={threadId} thread={thread.data} {...{ hasTerms, conversation, navigation }} />;
+    const isWhole = !thread.isPlaceholderData;
+    return <Room key={threadId} thread={thread.data} {...{ isWhole, conversation, navigation }} />;
   }
   return (
     <Screen header={<Header title={t('tabs.Chats')} />}>

@@ -11,9 +11,6 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { layout } from '../../../theme';
 import styles from './DealBar.styles';
 
-// Keeps a line's height, so that nothing moves when its text arrives.
-const BLANK = '\u00a0';
-
 /** The one step that moves this thread's deal on, as a button's props, or null. */
 function useNextStep({ request, acceptance, pro }, side, onRevise) {
   const { t } = useTranslation();
@@ -51,8 +48,11 @@ function NextStep({ thread, side }) {
   );
 }
 
-/** The request and its quote, pinned above the messages. Their terms may still be on their way. */
-export default function DealBar({ thread, side, hasTerms }) {
+/**
+ * The request and its quote, pinned above the messages.
+ * @param isWhole false while the chat list's row stands in for the thread
+ */
+export default function DealBar({ thread, side, isWhole }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -75,14 +75,12 @@ export default function DealBar({ thread, side, hasTerms }) {
             <Icon name="chevron-forward" size={14} color="muted" />
           </Row>
           <Text variant="meta" color="soft" numberOfLines={1} style={layout.shrink}>
-            <Text variant="label">
-              {hasTerms ? format.price(acceptance.priceKrw, subcategory?.priceUnit) : BLANK}
-            </Text>
-            {hasTerms && ` · ${format.schedule(request)}`}
+            <Text variant="label">{format.price(acceptance.priceKrw, subcategory?.priceUnit)}</Text>
+            {isWhole && ` · ${format.schedule(request)}`}
           </Text>
         </Stack>
       </Touchable>
-      {hasTerms && <NextStep thread={thread} side={side} />}
+      {isWhole && <NextStep thread={thread} side={side} />}
     </Row>
   );
 }
