@@ -1,5 +1,6 @@
 // A commit is durable once SQLite's log is synced. Copying the log into the database, a checkpoint,
 // means scattered writes and another sync, so a thread does it while the server goes on serving.
+import { closeSync, openSync } from 'node:fs';
 import { Worker } from 'node:worker_threads';
 
 const THREAD = new URL('checkpointThread.js', import.meta.url);
@@ -9,12 +10,15 @@ const DELAY_MS = 50;
 // writes keep coming. At this length the writer copies the little that is left.
 const MAX_LOG_PAGES = 32_000;
 
-/** @returns `{request, stop}`. Call `request` after each commit on `handle`. */
+/** @returns `{request, stop}`. Call `request` after each commit, and `stop` after closing `handle`. */
 export function checkpointInBackground(handle) {
   handle.pragma(`wal_autocheckpoint = ${MAX_LOG_PAGES}`);
   let timer = null;
   let isWanted = false;
-  const thread = new Worker(THREAD, { workerData: handle.name, execArgv: [] });
+  // Closing this drops every lock that the process has on the database, so it outlasts both handles.
+  const descriptor = openSync(handle.name, 'r+');
+  const workerData = { name: handle.name, descriptor };
+  const thread = new Worker(THREAD, { workerData, execArgv: [] });
   const exited = new Promise((resolve) => thread.on('exit', resolve));
   // Nothing is lost with the thread: the log keeps every commit, and the writer then copies it all.
   thread.on('error', (error) => process.emitWarning(error));
@@ -36,11 +40,12 @@ export function checkpointInBackground(handle) {
   return {
     request,
 
-    stop() {
+    async stop() {
       isWanted = false;
       clearTimeout(timer);
       thread.postMessage('stop');
-      return exited;
+      await exited;
+      closeSync(descriptor);
     },
   };
 }

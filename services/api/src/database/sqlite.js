@@ -127,8 +127,9 @@ export async function openSqlite(file) {
 
     async close() {
       await Promise.all([reads.drained(), writes.drained()]);
-      await Promise.all([log.close(), checkpoints.stop()]);
+      await log.close();
       handle.close();
+      await checkpoints.stop();
     },
   };
 }
