@@ -48,7 +48,10 @@ export function route(app, signature, description, handler) {
       ...(reply && { response: { [status]: toJsonSchema(reply) } }),
       ...schema,
     },
-    handler: async (request, response) => (await handler(request, response.code(status))) ?? {},
+    async handler(request, response) {
+      const result = await handler(request, response.code(status));
+      if (!response.sent) return result ?? {};
+    },
   });
 }
 

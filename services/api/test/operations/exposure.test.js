@@ -106,3 +106,11 @@ test('the log has request ids, and no token or whole phone number', async (t) =>
       );
   }
 });
+
+test('calls that succeed leave nothing in the log', async (t) => {
+  const server = await (await createDeployment(t)).serve();
+  const pro = await server.pro();
+  for (const url of ['/me', '/feed', '/categories', `/media/${await pro.upload()}`])
+    await pro.get(url);
+  assert.doesNotMatch((await server.stop()).stdout, /reqId/);
+});
